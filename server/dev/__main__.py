@@ -1,0 +1,58 @@
+"""The development entry point: `python -m dev`. Production runs without this directory."""
+
+import os
+
+import psycopg
+import typer
+import uvicorn
+from sqlalchemy import make_url
+
+from dev.app import create_development_app
+from dev.databases import create_database_if_missing, drop_database, get_database_url
+from kurso.migration import migrate_database
+from kurso.settings import Settings
+from kurso.worker import create_worker
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.callback()
+def apply_default_database_url() -> None:
+    os.environ["DATABASE_URL"] = get_database_url()
+
+
+@cli.command("prepare-database")
+def prepare_database() -> None:
+    """Create the database if it is missing, then migrate it."""
+    try:
+        create_database_if_missing(get_database_url())
+    except psycopg.Error as error:
+        cause = str(error).splitlines()[0].rpartition("failed: ")[2]
+        raise SystemExit(
+            f"Cannot use PostgreSQL at {make_url(get_database_url())} ({cause}). "
+            "Start the server or set DATABASE_URL."
+        ) from None
+    migrate_database(Settings())
+
+
+@cli.command("drop-database")
+def run_database_drop() -> None:
+    drop_database(get_database_url())
+
+
+@cli.command("api")
+def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    uvicorn.run(create_development_app(Settings()), host=host, port=port, access_log=False)
+
+
+@cli.command("worker")
+def run_worker() -> None:
+    """Run the worker with beat, starting with one rate refresh."""
+    worker = create_worker(Settings())
+    worker.conf.beat_scheduler = "celery.beat:Scheduler"
+    worker.send_task("refresh_rates")
+    worker.worker_main(["--quiet", "worker", "--beat", "--pool=solo"])
+
+
+if __name__ == "__main__":
+    cli()

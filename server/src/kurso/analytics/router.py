@@ -1,0 +1,21 @@
+from fastapi import APIRouter
+
+from kurso.analytics.models import AnalyticsEvent
+from kurso.analytics.schemas import AnalyticsBatch
+from kurso.database import SessionDependency
+from kurso.errors import describe_errors
+from kurso.installations.authentication import CurrentInstallation
+
+router = APIRouter(tags=["analytics"])
+
+
+@router.post("/analytics/events", status_code=204, responses=describe_errors(400, 401, 422, 503))
+async def record_events(
+    session: SessionDependency, installation: CurrentInstallation, body: AnalyticsBatch
+) -> None:
+    session.add_all(
+        AnalyticsEvent(
+            installation_id=installation.id, name=event.name, occurred_at=event.occurred_at
+        )
+        for event in body.events
+    )

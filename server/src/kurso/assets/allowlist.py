@@ -1,0 +1,135 @@
+"""The assets that Kurso serves. A feed's other codes are obsolete, duplicated or ambiguous.
+
+Never remove a code, because users' records refer to it. Add it to DELISTED_CODES instead.
+"""
+
+FIAT_CODES = """
+    AED AFN ALL AMD AOA ARS AUD AWG AZN BAM BBD BDT BGN BHD BIF BMD BND BOB BRL BSD BTN
+    BWP BYN BZD CAD CDF CHF CLP CNY COP CRC CUP CVE CZK DJF DKK DOP DZD EGP ERN ETB EUR
+    FJD FKP GBP GEL GHS GIP GMD GNF GTQ GYD HKD HNL HTG HUF IDR ILS INR IQD IRR ISK JMD
+    JOD JPY KES KGS KHR KMF KPW KRW KWD KYD KZT LAK LBP LKR LRD LSL LYD MAD MDL MGA MKD
+    MMK MNT MOP MRU MUR MVR MWK MXN MYR MZN NAD NGN NIO NOK NPR NZD OMR PAB PEN PGK PHP
+    PKR PLN PYG QAR RON RSD RUB RWF SAR SBD SCR SDG SEK SGD SHP SLE SOS SRD SSP STN SYP
+    SZL THB TJS TMT TND TOP TRY TTD TWD TZS UAH UGX USD UYU UZS VES VND VUV WST XAF XCD
+    XCG XOF XPF YER ZAR ZMW ZWG
+""".split()  # noqa: SIM905
+
+CRYPTO_NAME_BY_CODE = {
+    "BTC": "Bitcoin",
+    "ETH": "Ethereum",
+    "USDT": "Tether",
+    "XRP": "XRP",
+    "BNB": "BNB",
+    "SOL": "Solana",
+    "USDC": "USD Coin",
+    "DOGE": "Dogecoin",
+    "TRX": "TRON",
+    "ADA": "Cardano",
+    "1INCH": "1inch",
+    "AAVE": "Aave",
+    "AKT": "Akash Network",
+    "ALGO": "Algorand",
+    "AMP": "Amp",
+    "APE": "ApeCoin",
+    "APT": "Aptos",
+    "AR": "Arweave",
+    "ARB": "Arbitrum",
+    "ATOM": "Cosmos",
+    "AVAX": "Avalanche",
+    "AXS": "Axie Infinity",
+    "BAT": "Basic Attention Token",
+    "BCH": "Bitcoin Cash",
+    "BSV": "Bitcoin SV",
+    "BTG": "Bitcoin Gold",
+    "BTT": "BitTorrent",
+    "CAKE": "PancakeSwap",
+    "CELO": "Celo",
+    "CFX": "Conflux",
+    "CHZ": "Chiliz",
+    "COMP": "Compound",
+    "CRO": "Cronos",
+    "CRV": "Curve DAO",
+    "CSPR": "Casper",
+    "CVX": "Convex Finance",
+    "DAI": "Dai",
+    "DASH": "Dash",
+    "DCR": "Decred",
+    "DOT": "Polkadot",
+    "DYDX": "dYdX",
+    "EGLD": "MultiversX",
+    "ENJ": "Enjin Coin",
+    "ETC": "Ethereum Classic",
+    "EURC": "Euro Coin",
+    "FIL": "Filecoin",
+    "FLOW": "Flow",
+    "FLR": "Flare",
+    "GALA": "Gala",
+    "GMX": "GMX",
+    "GNO": "Gnosis",
+    "GRT": "The Graph",
+    "GT": "GateToken",
+    "GUSD": "Gemini Dollar",
+    "HBAR": "Hedera",
+    "HNT": "Helium",
+    "HOT": "Holo",
+    "ICP": "Internet Computer",
+    "IMX": "Immutable",
+    "INJ": "Injective",
+    "KAS": "Kaspa",
+    "KAVA": "Kava",
+    "KCS": "KuCoin Token",
+    "KNC": "Kyber Network",
+    "KSM": "Kusama",
+    "LDO": "Lido DAO",
+    "LEO": "LEO Token",
+    "LINK": "Chainlink",
+    "LRC": "Loopring",
+    "LTC": "Litecoin",
+    "MANA": "Decentraland",
+    "MINA": "Mina",
+    "NEAR": "NEAR Protocol",
+    "NEO": "Neo",
+    "NEXO": "Nexo",
+    "OKB": "OKB",
+    "ONE": "Harmony",
+    "OP": "Optimism",
+    "PAXG": "PAX Gold",
+    "PEPE": "Pepe",
+    "PI": "Pi Network",
+    "POL": "Polygon",
+    "QNT": "Quant",
+    "QTUM": "Qtum",
+    "RPL": "Rocket Pool",
+    "RUNE": "THORChain",
+    "RVN": "Ravencoin",
+    "SAND": "The Sandbox",
+    "SHIB": "Shiba Inu",
+    "SNX": "Synthetix",
+    "STX": "Stacks",
+    "SUI": "Sui",
+    "THETA": "Theta Network",
+    "TUSD": "TrueUSD",
+    "TWT": "Trust Wallet Token",
+    "UNI": "Uniswap",
+    "VET": "VeChain",
+    "WAVES": "Waves",
+    "XAUT": "Tether Gold",
+    "XDC": "XDC Network",
+    "XLM": "Stellar",
+    "XMR": "Monero",
+    "XTZ": "Tezos",
+    "ZEC": "Zcash",
+    "ZIL": "Zilliqa",
+}
+
+# Russian has established spellings for these; other coins keep their Latin name.
+RUSSIAN_CRYPTO_NAME_BY_CODE = {
+    "BTC": "биткоин",
+    "ETH": "эфириум",
+    "DOGE": "догикоин",
+    "LTC": "лайткоин",
+}
+
+DELISTED_CODES = frozenset({"BGN"})
+
+FREE_CODES = frozenset({"USD", "MXN", "RUB", "BTC"})

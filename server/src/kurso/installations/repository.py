@@ -1,0 +1,37 @@
+import hashlib
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kurso.installations.models import Installation
+
+
+def hash_install_id(install_id: UUID) -> bytes:
+    """A fast, unsalted hash is sufficient, because `install_id` has 122 random bits."""
+    return hashlib.sha256(install_id.bytes).digest()
+
+
+async def find_installation(session: AsyncSession, install_id: UUID) -> Installation | None:
+    return await session.scalar(
+        select(Installation).where(Installation.install_id_hash == hash_install_id(install_id))
+    )
+
+
+async def create_installation(session: AsyncSession, install_id: UUID) -> Installation:
+    """Returns the existing row if a concurrent request created it first."""
+    values = {"install_id_hash": hash_install_id(install_id)}
+    installations = await session.scalars(
+        insert(Installation)
+        .values(values)
+        .on_conflict_do_update(index_elements=[Installation.install_id_hash], set_=values)
+        .returning(Installation)
+    )
+    return installations.one()
+
+
+async def erase_installation(session: AsyncSession, install_id: UUID) -> None:
+    await session.execute(
+        delete(Installation).where(Installation.install_id_hash == hash_install_id(install_id))
+    )

@@ -1,0 +1,23 @@
+import structlog
+
+from kurso.jobs import JobContext
+from kurso.rates.feed_client import fetch_feeds
+from kurso.rates.merge import merge_rates
+from kurso.rates.repository import get_latest_rates, lock_snapshots, save_snapshot
+
+logger = structlog.get_logger()
+
+
+async def refresh_rates(context: JobContext) -> bool:
+    """Saves a snapshot from the feeds. Returns False, saving nothing, if they gave no rate."""
+    feed_rates = await fetch_feeds(context.settings.rate_feed_urls, context.current_time)
+    if not any(feed_rates):
+        logger.error("refresh_failed", feed_count=len(feed_rates))
+        return False
+
+    async with context.session_factory.begin() as session:
+        await lock_snapshots(session)
+        rates = merge_rates(await get_latest_rates(session), feed_rates, context.current_time)
+        await save_snapshot(session, rates, context.current_time)
+    logger.info("snapshot_saved", rate_count=len(rates))
+    return True

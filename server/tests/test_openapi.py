@@ -1,0 +1,12 @@
+import json
+from pathlib import Path
+
+from kurso.app import create_app
+
+OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+
+
+def test_committed_document_is_current():
+    committed_document = json.loads(OPENAPI_PATH.read_text("utf-8"))
+
+    assert committed_document == create_app().openapi(), "run `npm run generate:api`"
