@@ -5,6 +5,7 @@ import json
 import typer
 
 from kurso.app import create_app
+from kurso.assets.catalogue import get_catalogue
 from kurso.jobs import run_job
 from kurso.migration import migrate_database
 from kurso.rates.jobs import refresh_rates
@@ -39,3 +40,10 @@ def run_rate_refresh() -> None:
 def print_openapi() -> None:
     """Print the OpenAPI document."""
     typer.echo(json.dumps(create_app().openapi(), indent=2, ensure_ascii=False))
+
+
+@cli.command("catalogue")
+def print_catalogue() -> None:
+    """Print the asset catalogue as JSON, one asset a line."""
+    lines = ",\n".join(asset.model_dump_json() for asset in get_catalogue())
+    typer.echo(f"[\n{lines}\n]")
