@@ -1,0 +1,64 @@
+import { isExists } from 'date-fns/isExists';
+import { type Decimal, MAX_AMOUNT, QUOTIENT_DECIMALS } from '../money/decimal';
+import type { CalendarDate } from '../time/calendarDate';
+import { MAX_NOTE_LENGTH, type Purchase } from './purchase';
+
+/** An earlier date is a mistyped year, and would add centuries to the All chart. */
+export const MIN_PURCHASE_DATE = '1970-01-01';
+export const MAX_PURCHASE_DECIMALS = QUOTIENT_DECIMALS;
+
+const DATE_PATTERN = /^(\d{4})-(\d\d)-(\d\d)$/;
+
+type NumberError = 'tooLarge' | 'tooManyDecimals';
+export type QuantityError = 'zero' | NumberError;
+export type PriceError = 'negative' | NumberError;
+export type DateError = 'invalid' | 'future' | 'tooEarly';
+export type NoteError = 'tooLong';
+
+export type PurchaseError =
+  | { field: 'quantity'; reason: QuantityError }
+  | { field: 'unitPrice' | 'fee'; reason: PriceError }
+  | { field: 'date'; reason: DateError }
+  | { field: 'note'; reason: NoteError };
+
+/** Returns one error per invalid field. `currentDate` is the device's local date. */
+export function validatePurchase(
+  purchase: Pick<Purchase, PurchaseError['field']>,
+  currentDate: CalendarDate,
+): PurchaseError[] {
+  const results = [
+    { field: 'quantity', reason: getQuantityError(purchase.quantity) },
+    { field: 'unitPrice', reason: getPriceError(purchase.unitPrice) },
+    { field: 'fee', reason: purchase.fee ? getPriceError(purchase.fee) : null },
+    { field: 'date', reason: getDateError(purchase.date, currentDate) },
+    { field: 'note', reason: getNoteError(purchase.note ?? '') },
+  ];
+  return results.filter((result): result is PurchaseError => result.reason !== null);
+}
+
+export function getQuantityError(quantity: Decimal): QuantityError | null {
+  return quantity.isZero() ? 'zero' : getNumberError(quantity.abs());
+}
+
+/** Validates a unit price or a fee. Zero is valid, as for a gift. */
+export function getPriceError(price: Decimal): PriceError | null {
+  return price.isNegative() && !price.isZero() ? 'negative' : getNumberError(price);
+}
+
+export function getDateError(date: string, currentDate: CalendarDate): DateError | null {
+  const match = DATE_PATTERN.exec(date);
+  if (!match || !isExists(Number(match[1]), Number(match[2]) - 1, Number(match[3]))) {
+    return 'invalid';
+  }
+  if (date > currentDate) return 'future';
+  return date < MIN_PURCHASE_DATE ? 'tooEarly' : null;
+}
+
+export function getNoteError(note: string): NoteError | null {
+  return note.length > MAX_NOTE_LENGTH ? 'tooLong' : null;
+}
+
+function getNumberError(magnitude: Decimal): NumberError | null {
+  if (!magnitude.isLessThanOrEqualTo(MAX_AMOUNT)) return 'tooLarge';
+  return (magnitude.decimalPlaces() ?? 0) > MAX_PURCHASE_DECIMALS ? 'tooManyDecimals' : null;
+}
