@@ -1,3 +1,4 @@
+import { findLatestItem } from '../history/timeSeries';
 import { type Decimal, ZERO } from '../money/decimal';
 import type { CalendarDate } from '../time/calendarDate';
 import { groupBy } from './groupBy';
@@ -42,6 +43,11 @@ export function buildLedgers<Item extends Trade>(records: readonly Item[]): Ledg
 
 export function isSale(record: Trade): boolean {
   return record.quantity.isNegative();
+}
+
+/** Returns the quantity held at the end of `date`. */
+export function getQuantityOnDate(ledger: Ledger, date: CalendarDate): Decimal {
+  return findLatestItem(ledger.entries, date)?.heldQuantity ?? ZERO;
 }
 
 function appendDateRecords<Item extends Trade>(ledger: Ledger<Item>, records: Item[]): void {

@@ -1,10 +1,11 @@
 import { isExists } from 'date-fns/isExists';
+import { MIN_HISTORY_DATE } from '../history/chartRange';
 import { type Decimal, MAX_AMOUNT, QUOTIENT_DECIMALS } from '../money/decimal';
 import type { CalendarDate } from '../time/calendarDate';
 import { MAX_NOTE_LENGTH, type Purchase } from './purchase';
 
 /** An earlier date is a mistyped year, and would add centuries to the All chart. */
-export const MIN_PURCHASE_DATE = '1970-01-01';
+export const MIN_PURCHASE_DATE = MIN_HISTORY_DATE;
 export const MAX_PURCHASE_DECIMALS = QUOTIENT_DECIMALS;
 
 const DATE_PATTERN = /^(\d{4})-(\d\d)-(\d\d)$/;

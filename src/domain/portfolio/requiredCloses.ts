@@ -1,0 +1,69 @@
+import { BASE_CODE } from '../assets/asset';
+import { clampStartDate } from '../history/chartRange';
+import type { CalendarDate } from '../time/calendarDate';
+import { groupBy } from './groupBy';
+import type { Ledger } from './ledger';
+
+/** Stands for the latest close on or before `startDate`, however old, and every later close. */
+export interface CloseRange {
+  assetCode: string;
+  startDate: CalendarDate;
+}
+
+/** Stands for the latest close on or before each of the ascending `dates`. */
+export interface CloseDates {
+  assetCode: string;
+  dates: CalendarDate[];
+}
+
+/**
+ * Returns the closes that value `ledgers` from `startDate` on. `startDate` is `getRangeStartDate`
+ * for a chart, and `getPreviousCloseDate` for the total, the holdings' values and today's change.
+ */
+export function getValueCloseRanges(
+  ledgers: readonly Ledger[],
+  currencyCode: string,
+  startDate: CalendarDate,
+): CloseRange[] {
+  const heldLedgers = ledgers.filter((ledger) => isHeldSince(ledger, startDate));
+  return groupByRequiredCode(heldLedgers, (ledger) => ledger.assetCode, currencyCode).map(
+    ([assetCode, dependentLedgers]) => {
+      const entryLists = dependentLedgers.map((ledger) => ledger.entries);
+      return { assetCode, startDate: clampStartDate(startDate, entryLists) ?? startDate };
+    },
+  );
+}
+
+/** Returns the closes that average prices, profits and the net-invested line need. */
+export function getCostCloseDates(
+  ledgers: readonly Ledger[],
+  currencyCode: string,
+  currentDate: CalendarDate,
+): CloseDates[] {
+  const pastEntries = ledgers
+    .flatMap((ledger) => ledger.entries)
+    .filter((entry) => entry.date < currentDate);
+  return groupByRequiredCode(pastEntries, (entry) => entry.record.priceCurrency, currencyCode).map(
+    ([assetCode, entries]) => ({
+      assetCode,
+      dates: [...new Set(entries.map((entry) => entry.date))].sort(),
+    }),
+  );
+}
+
+function isHeldSince({ quantity, entries }: Ledger, startDate: CalendarDate): boolean {
+  return !quantity.isZero() || entries.some((entry) => entry.date > startDate);
+}
+
+/** Lists each item under every code whose close its conversion to `targetCode` needs. */
+function groupByRequiredCode<Item>(
+  items: readonly Item[],
+  getSourceCode: (item: Item) => string,
+  targetCode: string,
+): [string, Item[]][] {
+  const convertedItems = items.filter((item) => getSourceCode(item) !== targetCode);
+  const itemsByCode = groupBy(convertedItems, getSourceCode);
+  if (convertedItems.length > 0) itemsByCode.set(targetCode, convertedItems);
+  itemsByCode.delete(BASE_CODE);
+  return [...itemsByCode];
+}
