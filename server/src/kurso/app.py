@@ -6,13 +6,25 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 
+from kurso.alerts.router import router as alerts_router
 from kurso.analytics.router import router as analytics_router
 from kurso.assets.router import router as assets_router
 from kurso.database import open_database
+from kurso.entitlements.app_store import AppStoreVerifier
+from kurso.entitlements.router import router as entitlements_router
+from kurso.entitlements.verifier import ReceiptVerifier
 from kurso.errors import register_error_handlers
+from kurso.events.alert_relay import AlertRelay
+from kurso.events.hub import EVENT_CHANNEL, EventHub
+from kurso.events.router import router as events_router
 from kurso.health.router import router as health_router
+from kurso.history.cache import HistoryCache
+from kurso.history.repository import CLOSES_CHANNEL
+from kurso.history.router import router as history_router
 from kurso.installations.router import router as installations_router
 from kurso.legal.router import router as legal_router
+from kurso.notifications.repository import OUTBOX_CHANNEL
+from kurso.openapi import KursoApi
 from kurso.pubsub import run_subscribers
 from kurso.rates.cache import SnapshotCache
 from kurso.rates.repository import SNAPSHOT_CHANNEL
@@ -22,7 +34,11 @@ from kurso.settings import Settings
 # Routes are matched in order, so the most requested come first.
 ROUTERS = (
     rates_router,
+    history_router,
     assets_router,
+    alerts_router,
+    entitlements_router,
+    events_router,
     installations_router,
     analytics_router,
     legal_router,
@@ -30,20 +46,31 @@ ROUTERS = (
 )
 
 
-def create_app(settings: Settings | None = None) -> FastAPI:
+def create_app(
+    settings: Settings | None = None, receipt_verifier: ReceiptVerifier | None = None
+) -> FastAPI:
     """Creates the API. Without `settings`, they are read from the environment at start-up."""
 
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
         app.state.settings = settings or Settings()
+        app.state.receipt_verifier = receipt_verifier or AppStoreVerifier(app.state.settings)
         async with open_database(app.state.settings) as session_factory:
             app.state.session_factory = session_factory
             app.state.snapshot_cache = SnapshotCache(session_factory)
-            subscribers = {SNAPSHOT_CHANNEL: app.state.snapshot_cache}
+            app.state.history_cache = HistoryCache(session_factory)
+            app.state.event_hub = EventHub()
+            subscribers = {
+                SNAPSHOT_CHANNEL: app.state.snapshot_cache,
+                CLOSES_CHANNEL: app.state.history_cache,
+                OUTBOX_CHANNEL: AlertRelay(session_factory, app.state.event_hub),
+                # Last, so that its `ready` event follows every LISTEN.
+                EVENT_CHANNEL: app.state.event_hub,
+            }
             async with run_subscribers(app.state.settings, subscribers):
                 yield
 
-    app = FastAPI(
+    app = KursoApi(
         title="Kurso",
         version=version("kurso"),
         lifespan=lifespan,

@@ -1,15 +1,16 @@
 """The engine, the declarative base and the request-scoped session."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import ARRAY, DateTime, MetaData, TableValuedAlias, Text, func, literal
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.types import TypeEngine
 
 from kurso.settings import Settings
 
@@ -31,6 +32,17 @@ class Model(DeclarativeBase):
         ),
         type_annotation_map={datetime: DateTime(timezone=True), str: Text},
     )
+
+
+def unnest_rows(
+    rows: Sequence[Sequence[object]], **type_by_column: TypeEngine[Any]
+) -> TableValuedAlias:
+    """Returns `rows` as a table expression that binds one array parameter per column."""
+    arrays = (
+        literal([row[index] for row in rows], ARRAY(column_type))
+        for index, column_type in enumerate(type_by_column.values())
+    )
+    return func.unnest(*arrays).table_valued(*type_by_column).render_derived()
 
 
 @asynccontextmanager

@@ -13,11 +13,15 @@ from starlette.exceptions import HTTPException
 from kurso.schemas import Schema
 
 ErrorCode = Literal[
+    "alert_limit_reached",
     "database_unavailable",
     "invalid_request",
     "not_found",
+    "pair_unavailable",
+    "premium_required",
     "rates_unavailable",
     "unauthorized",
+    "verification_unavailable",
 ]
 
 ERROR_CODE_BY_STATUS: dict[int, ErrorCode] = {401: "unauthorized", 404: "not_found"}

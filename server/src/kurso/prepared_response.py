@@ -6,6 +6,9 @@ from typing import Any
 
 from fastapi import Request, Response
 
+# The approximate memory of an instance with an empty body.
+INSTANCE_OVERHEAD_BYTES = 1024
+
 NOT_MODIFIED_RESPONSE: dict[int | str, dict[str, Any]] = {
     304: {"description": "The body matches the ETag in If-None-Match"}
 }
@@ -19,6 +22,7 @@ class PreparedResponse:
         self._etag = f'W/"{hashlib.blake2b(json_body, digest_size=12).hexdigest()}"'
         self._headers = {"etag": self._etag, "cache-control": "no-cache", "vary": "accept-encoding"}
         self._gzip_headers = {**self._headers, "content-encoding": "gzip"}
+        self.byte_count = len(self._body) + len(self._gzip_body) + INSTANCE_OVERHEAD_BYTES
 
     def create_response(self, request: Request) -> Response:
         headers = request.headers

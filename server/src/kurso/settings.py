@@ -1,10 +1,22 @@
 """Operator settings, read from environment variables. An invalid value stops start-up."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
-from pydantic import HttpUrl, PostgresDsn, field_validator
+from pydantic import AfterValidator, Field, FilePath, HttpUrl, PostgresDsn, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
+
+DATE_PLACEHOLDER = "{date}"
+
+
+def validate_url_template(template: str) -> str:
+    """Returns `template` unparsed, because HttpUrl percent-encodes the placeholder."""
+    HttpUrl(template.replace(DATE_PLACEHOLDER, "2000-01-01"))
+    return template
+
+
+UrlTemplate = Annotated[str, AfterValidator(validate_url_template)]
+StoreEnvironment = Literal["Production", "Sandbox"]
 
 
 class Settings(BaseSettings):
@@ -14,10 +26,16 @@ class Settings(BaseSettings):
     database_url: PostgresDsn
     broker_url: str | None = None
     rate_feed_urls: Annotated[list[HttpUrl], NoDecode] = []
+    history_feed_urls: Annotated[list[UrlTemplate], NoDecode] = []
+    history_backfill_days: int = Field(default=3660, ge=1, le=36600)
+    push_gateway_url: HttpUrl | None = None
+    bundle_id: str = "app.kurso"
+    app_store_root_certificate_path: FilePath | None = None
+    app_store_environments: Annotated[list[StoreEnvironment], NoDecode] = ["Production"]
 
-    @field_validator("rate_feed_urls", mode="before")
+    @field_validator("rate_feed_urls", "history_feed_urls", "app_store_environments", mode="before")
     @classmethod
-    def split_urls(cls, value: object) -> object:
+    def split_list(cls, value: object) -> object:
         """Splits on whitespace, because a query string may contain commas."""
         return value.split() if isinstance(value, str) else value
 

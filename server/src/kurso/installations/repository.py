@@ -19,6 +19,13 @@ async def find_installation(session: AsyncSession, install_id: UUID) -> Installa
     )
 
 
+async def lock_installation(session: AsyncSession, installation_id: int) -> Installation | None:
+    """Reloads and locks the row. Returns None if a concurrent request erased it."""
+    return await session.get(
+        Installation, installation_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
 async def create_installation(session: AsyncSession, install_id: UUID) -> Installation:
     """Returns the existing row if a concurrent request created it first."""
     values = {"install_id_hash": hash_install_id(install_id)}

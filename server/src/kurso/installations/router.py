@@ -1,5 +1,7 @@
 from fastapi import APIRouter
 
+from kurso.alerts.baseline import reschedule_daily_alerts
+from kurso.clock import CurrentTime
 from kurso.database import SessionDependency
 from kurso.errors import describe_errors
 from kurso.installations.authentication import CurrentInstallation, InstallId
@@ -10,9 +12,19 @@ router = APIRouter(tags=["installation"], responses=describe_errors(401, 503))
 
 
 @router.put("/installation", status_code=204, responses=describe_errors(400, 422))
-async def update_installation(installation: CurrentInstallation, body: InstallationUpdate) -> None:
+async def update_installation(
+    session: SessionDependency,
+    installation: CurrentInstallation,
+    current_time: CurrentTime,
+    body: InstallationUpdate,
+) -> None:
     installation.language = body.language
-    installation.time_zone = body.time_zone
+    if "push" in body.model_fields_set:
+        installation.push_token = body.push.token if body.push else None
+        installation.push_platform = body.push.platform if body.push else None
+    if installation.time_zone != body.time_zone:
+        installation.time_zone = body.time_zone
+        await reschedule_daily_alerts(session, installation, current_time)
 
 
 @router.delete("/installation", status_code=204)

@@ -1,14 +1,10 @@
 """Holds the latest snapshot's response in memory, so GET /rates runs no query."""
 
-from decimal import ROUND_HALF_UP, Context
-
 from kurso.database import SessionFactory
+from kurso.decimals import PUBLISHED_PRECISION
 from kurso.prepared_response import PreparedResponse
 from kurso.rates.repository import get_latest_snapshot, get_snapshot_rates
 from kurso.rates.schemas import RateSnapshot
-
-# A JSON number is parsed as a double, which reproduces up to 15 significant digits exactly.
-PUBLISHED_PRECISION = Context(prec=12, rounding=ROUND_HALF_UP)
 
 
 class SnapshotCache:

@@ -1,0 +1,13 @@
+"""The time of a request, as a dependency that tests override."""
+
+from datetime import UTC, datetime
+from typing import Annotated
+
+from fastapi import Depends
+
+
+async def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+CurrentTime = Annotated[datetime, Depends(get_current_time)]
