@@ -18,6 +18,11 @@ export function findLatestItem<Item extends Dated>(
   series: readonly Item[],
   date: CalendarDate,
 ): Item | undefined {
+  return series[countItemsThrough(series, date) - 1];
+}
+
+/** Counts the items dated on or before `date` by binary search. */
+function countItemsThrough(series: readonly Dated[], date: CalendarDate): number {
   let startIndex = 0;
   let endIndex = series.length;
   while (startIndex < endIndex) {
@@ -25,7 +30,7 @@ export function findLatestItem<Item extends Dated>(
     if (series[middleIndex]!.date <= date) startIndex = middleIndex + 1;
     else endIndex = middleIndex;
   }
-  return series[startIndex - 1];
+  return startIndex;
 }
 
 /**
@@ -37,18 +42,22 @@ export function forwardFill<Item extends Dated>(
   dates: readonly CalendarDate[],
   getNumber: (item: Item) => number,
   initialValue: number,
-): number[] {
+): Float64Array {
+  const values = new Float64Array(dates.length);
   let value = initialValue;
-  let nextIndex = 0;
-  let nextItem = series[nextIndex];
-  return dates.map((date) => {
-    while (nextItem && nextItem.date <= date) {
-      value = getNumber(nextItem);
-      nextIndex += 1;
-      nextItem = series[nextIndex];
+  // Of the items through the first date, only the last one matters.
+  let itemIndex = Math.max(countItemsThrough(series, dates[0] ?? '') - 1, 0);
+  let item = series[itemIndex];
+  for (let dateIndex = 0; dateIndex < dates.length; dateIndex += 1) {
+    const date = dates[dateIndex]!;
+    while (item && item.date <= date) {
+      value = getNumber(item);
+      itemIndex += 1;
+      item = series[itemIndex];
     }
-    return value;
-  });
+    values[dateIndex] = value;
+  }
+  return values;
 }
 
 /** Returns every date from `startDate` up to, but excluding, `endDate`. */

@@ -52,7 +52,7 @@ function fillCloses(
   assetCode: string,
   dates: readonly CalendarDate[],
   { closesByAssetCode }: ValuationContext,
-): number[] {
-  if (assetCode === BASE_CODE) return dates.map(() => 1);
+): Float64Array {
+  if (assetCode === BASE_CODE) return new Float64Array(dates.length).fill(1);
   return forwardFill(closesByAssetCode[assetCode] ?? [], dates, ({ close }) => Number(close), NaN);
 }

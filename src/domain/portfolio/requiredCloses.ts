@@ -35,18 +35,12 @@ export function getValueCloseRanges(
 }
 
 /** Returns the closes that average prices, profits and the net-invested line need. */
-export function getCostCloseDates(
-  ledgers: readonly Ledger[],
-  currencyCode: string,
-  currentDate: CalendarDate,
-): CloseDates[] {
-  const pastEntries = ledgers
-    .flatMap((ledger) => ledger.entries)
-    .filter((entry) => entry.date < currentDate);
-  return groupByRequiredCode(pastEntries, (entry) => entry.record.priceCurrency, currencyCode).map(
-    ([assetCode, entries]) => ({
+export function getCostCloseDates(ledgers: readonly Ledger[], currencyCode: string): CloseDates[] {
+  const entries = ledgers.flatMap((ledger) => ledger.entries);
+  return groupByRequiredCode(entries, (entry) => entry.record.priceCurrency, currencyCode).map(
+    ([assetCode, dependentEntries]) => ({
       assetCode,
-      dates: [...new Set(entries.map((entry) => entry.date))].sort(),
+      dates: [...new Set(dependentEntries.map((entry) => entry.date))].sort(),
     }),
   );
 }

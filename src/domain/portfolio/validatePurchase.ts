@@ -1,4 +1,3 @@
-import { isExists } from 'date-fns/isExists';
 import { MIN_HISTORY_DATE } from '../history/chartRange';
 import { type Decimal, MAX_AMOUNT, QUOTIENT_DECIMALS } from '../money/decimal';
 import type { CalendarDate } from '../time/calendarDate';
@@ -8,7 +7,8 @@ import { MAX_NOTE_LENGTH, type Purchase } from './purchase';
 export const MIN_PURCHASE_DATE = MIN_HISTORY_DATE;
 export const MAX_PURCHASE_DECIMALS = QUOTIENT_DECIMALS;
 
-const DATE_PATTERN = /^(\d{4})-(\d\d)-(\d\d)$/;
+const DATE_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-\d\d$/;
+const MAX_AMOUNT_EXPONENT = MAX_AMOUNT.e ?? 0;
 
 type NumberError = 'tooLarge' | 'tooManyDecimals';
 export type QuantityError = 'zero' | NumberError;
@@ -38,7 +38,7 @@ export function validatePurchase(
 }
 
 export function getQuantityError(quantity: Decimal): QuantityError | null {
-  return quantity.isZero() ? 'zero' : getNumberError(quantity.abs());
+  return quantity.isZero() ? 'zero' : getNumberError(quantity);
 }
 
 /** Validates a unit price or a fee. Zero is valid, as for a gift. */
@@ -47,10 +47,7 @@ export function getPriceError(price: Decimal): PriceError | null {
 }
 
 export function getDateError(date: string, currentDate: CalendarDate): DateError | null {
-  const match = DATE_PATTERN.exec(date);
-  if (!match || !isExists(Number(match[1]), Number(match[2]) - 1, Number(match[3]))) {
-    return 'invalid';
-  }
+  if (!isCalendarDate(date)) return 'invalid';
   if (date > currentDate) return 'future';
   return date < MIN_PURCHASE_DATE ? 'tooEarly' : null;
 }
@@ -59,7 +56,14 @@ export function getNoteError(note: string): NoteError | null {
   return note.length > MAX_NOTE_LENGTH ? 'tooLong' : null;
 }
 
-function getNumberError(magnitude: Decimal): NumberError | null {
-  if (!magnitude.isLessThanOrEqualTo(MAX_AMOUNT)) return 'tooLarge';
-  return (magnitude.decimalPlaces() ?? 0) > MAX_PURCHASE_DECIMALS ? 'tooManyDecimals' : null;
+/** `Date` parses 30 February as a day of March, hence the comparison. */
+function isCalendarDate(text: string): boolean {
+  return DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(-2));
+}
+
+function getNumberError(value: Decimal): NumberError | null {
+  // An import validates 50,000 rows, and the exponent decides most of them without allocating.
+  const hasSmallExponent = value.e !== null && value.e < MAX_AMOUNT_EXPONENT;
+  if (!hasSmallExponent && !value.abs().isLessThanOrEqualTo(MAX_AMOUNT)) return 'tooLarge';
+  return (value.decimalPlaces() ?? 0) > MAX_PURCHASE_DECIMALS ? 'tooManyDecimals' : null;
 }
