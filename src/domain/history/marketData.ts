@@ -41,8 +41,8 @@ export function convertOnDate(
   if (!source || !target) return null;
 
   // Dividing last keeps a result that lies exactly on a rounding boundary exact.
-  const dividend = multiply(amount, multiply(source.usd, target.units));
-  const divisor = multiply(source.units, target.usd);
+  const dividend = multiplyFactors(amount, multiplyFactors(source.usd, target.units));
+  const divisor = multiplyFactors(source.units, target.usd);
   return divisor === ONE ? dividend : dividend.div(divisor);
 }
 
@@ -70,7 +70,7 @@ function findUsdPrice(
 }
 
 /** Skips the constant `ONE`, which is at least half of every `UsdPrice`. */
-function multiply(first: Decimal, second: Decimal): Decimal {
+function multiplyFactors(first: Decimal, second: Decimal): Decimal {
   if (first === ONE) return second;
   return second === ONE ? first : first.times(second);
 }
