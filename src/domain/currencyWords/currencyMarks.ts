@@ -13,13 +13,13 @@ export interface CurrencyMark {
 export const SYMBOL_CHARACTERS = '$£¤¥ƒ֏؋৳฿៛\\u20a0-\\u20c0﷼￥';
 
 /**
- * Signs have no dots, and only those with a capital letter are case-sensitive. `py6` and `p` are
- * how a Latin-only recognizer reads `руб` and `₽`.
+ * Signs have no dots, and only those with a capital letter are case-sensitive. The Latin `p` is
+ * how a recognizer reads `₽`.
  */
 const SIGNS_BY_CODE = {
   USD: 'us$ u$s $us u$ dls dlls долл',
-  MXN: 'mx$ mex$ mn',
-  RUB: '₽ р руб rur p py6 pyб ру6 pyb',
+  MXN: 'mx$ mex$',
+  RUB: '₽ р руб rur p',
   BTC: '₿',
   EUR: '€',
   GBP: '£ ₤',
@@ -70,7 +70,7 @@ const SIGNS_BY_CODE = {
   IDR: 'rp',
 };
 const SHARED_SIGNS = new Set(
-  splitWords('kr nkr dkr rs fr bs gs ksh tsh ush tk dh dhs din дин R Q'),
+  splitWords('kr nkr dkr rs fr bs gs ksh tsh ush tk dh dhs din дин cfa fcfa R'),
 );
 
 const CODE_BY_SIGN = new Map(

@@ -1,6 +1,7 @@
 import { HOMOGRAPH_CODES } from '../currencyWords/currencyCodes';
 import { type CurrencyMark, findCurrencyMark } from '../currencyWords/currencyMarks';
 import type { Price } from './findPrices';
+import { restoreRubleSign } from './normalizePriceText';
 import type { TextLine } from './scanResult';
 
 // One word, optionally per unit: `₽`, `руб./шт`.
@@ -18,7 +19,7 @@ export function findImageCurrency(prices: Price[], lines: TextLine[]): CurrencyM
 }
 
 function readSignLine({ text }: TextLine): CurrencyMark | null {
-  const word = SINGLE_WORD_PATTERN.exec(text)?.[1] ?? '';
+  const word = SINGLE_WORD_PATTERN.exec(restoreRubleSign(text))?.[1] ?? '';
   // On a Spanish label, "peso" is the weight.
   const isOrdinaryWord = HOMOGRAPH_CODES.has(word.toUpperCase()) || word.toLowerCase() === 'peso';
   return isOrdinaryWord ? null : findCurrencyMark(word);

@@ -1,8 +1,14 @@
-import { HOMOGRAPH_CODES, THREE_DECIMAL_CODES } from '../currencyWords/currencyCodes';
-import { type CurrencyMark, findCurrencyMark } from '../currencyWords/currencyMarks';
+import { THREE_DECIMAL_CODES } from '../currencyWords/currencyCodes';
+import type { CurrencyMark } from '../currencyWords/currencyMarks';
 import { type Decimal, MAX_AMOUNT } from '../money/decimal';
 import { parseNumber } from '../money/separators';
-import { findPriceEvidence, hasCents, type PriceEvidence } from './priceEvidence';
+import { findAdjacentCurrency } from './findAdjacentCurrency';
+import {
+  findPriceEvidence,
+  hasCents,
+  isPurchaseThreshold,
+  type PriceEvidence,
+} from './priceEvidence';
 
 export interface LinePrice {
   amount: Decimal;
@@ -20,10 +26,6 @@ const CONTEXT_LENGTH = 20;
 const NUMBER_PATTERN = /(?:[1-9]\d{0,2}(?: \d{3}(?!\d))+|\d+)(?:[.,'’]\d+)*/g;
 // A separator starts a number, as in `$.50`, unless it ends an abbreviation or a dot leader.
 const LEADING_SEPARATOR_PATTERN = /(?:^|[ $€£])[.,]$/;
-const PREVIOUS_WORD_PATTERN =
-  /(?:^|[\s\d()*,:;=~/–-])((?:[A-Z]{2,3} \$|S\/\.?|[^\s\d()*,:;=~/–-]+) ?)$/;
-// A symbol directly before a digit belongs to that number: `2 $5.00`.
-const NEXT_WORD_PATTERN = /^(?! [^\s\d]+\d) ?[^\s\d()*,:;=+!/–-]+/;
 
 /** Finds the prices in one line of text that has passed through `normalizePriceText`. */
 export function findLinePrices(text: string): LinePrice[] {
@@ -35,7 +37,14 @@ export function findLinePrices(text: string): LinePrice[] {
     const price = readPrice(text, hasLeadingSeparator ? index - 1 : index, index + match[0].length);
     if (price) prices.push(price);
   }
-  return prices;
+  return prices.length > 1 ? shareCurrency(prices) : prices;
+}
+
+/** A currency written once applies to every price in its line: `12,90 – 15,90 €`. */
+function shareCurrency(prices: LinePrice[]): LinePrice[] {
+  const mark = prices.find((price) => price.mark)?.mark;
+  if (!mark) return prices;
+  return prices.map((price) => (price.mark ? price : { ...price, mark, evidence: 'currency' }));
 }
 
 function readPrice(text: string, startIndex: number, endIndex: number): LinePrice | null {
@@ -43,18 +52,11 @@ function readPrice(text: string, startIndex: number, endIndex: number): LinePric
   const digits = text.slice(startIndex, endIndex);
   const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
 
-  const previousWord = PREVIOUS_WORD_PATTERN.exec(prefix)?.[1] ?? '';
-  const nextWord = NEXT_WORD_PATTERN.exec(suffix)?.[0] ?? '';
-  const isEntireLine = previousWord === prefix && nextWord === suffix;
-  const previousMark = readMark(previousWord, isEntireLine);
-  const nextMark = readMark(nextWord, isEntireLine || previousMark !== null);
-  // `$199 MXN` names its currency twice; the mark with a code is the more specific.
-  const mark = previousMark?.code || !nextMark?.code ? (previousMark ?? nextMark) : nextMark;
-
+  const { mark, prefixLength, suffixLength } = findAdjacentCurrency(prefix, suffix);
   const evidence = mark
     ? 'currency'
     : findPriceEvidence({ prefix: prefix.toLowerCase(), digits, suffix: suffix.toLowerCase() });
-  if (evidence === null) return null;
+  if (evidence === null || isPurchaseThreshold(prefix.toLowerCase())) return null;
 
   const ambiguousSeparator = THREE_DECIMAL_CODES.has(mark?.code ?? '') ? 'decimal' : 'grouping';
   const amount = parseNumber(digits, { ambiguousSeparator });
@@ -64,15 +66,7 @@ function readPrice(text: string, startIndex: number, endIndex: number): LinePric
     mark,
     evidence,
     hasCents: hasCents(digits),
-    startIndex: startIndex - (previousMark ? previousWord.length : 0),
-    endIndex: endIndex + (nextMark ? nextWord.length : 0),
+    startIndex: startIndex - prefixLength,
+    endIndex: endIndex + suffixLength,
   };
-}
-
-/** Without `allowsHomograph`, the `PEN` of `BLUE PEN $2.50` is a word and not a code. */
-function readMark(word: string, allowsHomograph: boolean): CurrencyMark | null {
-  const sign = word.trim();
-  const isHomograph = HOMOGRAPH_CODES.has(sign.slice(0, 3).toUpperCase());
-  if (isHomograph && !allowsHomograph) return sign.endsWith('$') ? findCurrencyMark('$') : null;
-  return findCurrencyMark(sign);
 }

@@ -16,8 +16,9 @@ export function parseScanCandidates(
   lines: TextLine[],
   { dollarCode = 'USD' }: ScanOptions = {},
 ): ScanResult[] {
-  const prices = findPrices(groupRows(joinRaisedCents(lines)));
-  const weights = weighReceiptPrices(prices) ?? prices.map(weighTagPrice);
+  const rows = groupRows(joinRaisedCents(lines));
+  const prices = findPrices(rows);
+  const weights = weighReceiptPrices(prices, rows) ?? prices.map(weighTagPrice);
   const imageMark = findImageCurrency(prices, lines);
 
   const candidates = prices

@@ -3,14 +3,14 @@ import { createKeywordPattern } from './keywordPattern';
 export type ReceiptRole =
   'amountDue' | 'total' | 'subtotal' | 'rounding' | 'payment' | 'change' | 'adjustment' | 'item';
 
-const TAX = 'tax gst vat> hst sst iva> i\\.v\\.a ieps impuesto ндс налог';
+const TAX = 'tax(?!i) gst vat> hst sst iva> i\\.v\\.a ieps impuesto ндс налог';
 const TOTAL = 't[o0a]ta[l1i] tota> tot> ttl> итог всего';
-const AMOUNT_DUE = `grand_total gran_total nett?> final rounded payable due> to_pay> a_pagar neto>
+const AMOUNT_DUE = `grand_total gran_total nett?> final rounded payable due> to_pay> to_be_paid a_pagar neto>
   к_оплате`;
 const SUBTOTAL = 'sub_t(o?ta?l|ot) gross amount amt> balance importe monto suma> подытог сумма';
 const ROUNDING = 'round rnd adj redondeo округл';
 const CHANGE = 'change cambio vuelto сдача';
-const PAYMENT = `cash> tender paid pay(ment)?> received accepted visa master amex credit debit card>
+const PAYMENT = `cash>(?!_round) tender paid pay(ment)?> received accepted visa master amex credit debit card>
   efectivo pago> pagado recibido tarjeta cr[eé]dito d[eé]bito
   наличн безнал карт(а|ой)> электрон получено оплата оплачено внесено`;
 const DISCOUNT = 'disc saving saved? coupon voucher promo descuento ahorr скидк экономи';
@@ -23,7 +23,7 @@ const ANY_KEYWORD_PATTERN = createKeywordPattern(
 const SUM_PATTERN = createKeywordPattern(`${TOTAL} ${AMOUNT_DUE} ${SUBTOTAL}`);
 const ADJUSTMENT_PATTERN = createKeywordPattern(`${TAX} ${DISCOUNT} ${EXTRA}`);
 const INCLUSION_PATTERN = createKeywordPattern(
-  'in(c(?!luded|ludes)) with> after con> со?> (iva|tax|gst|vat)_inc',
+  'inc(?!luded|ludes) with> w/ after con> со?> (iva|tax|gst|vat)_inc',
 );
 
 /** The first match decides. */

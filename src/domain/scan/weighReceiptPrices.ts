@@ -1,79 +1,87 @@
+import type { Decimal } from '../money/decimal';
+import { classifyReceiptPrices, isSum, type ReceiptEntry } from './classifyReceiptPrices';
 import type { Price } from './findPrices';
-import { getReceiptRole, type ReceiptRole } from './receiptRoles';
+import type { TextLine } from './scanResult';
 
-interface Entry {
-  price: Price;
-  role: ReceiptRole;
-}
-
-const ROLE_WEIGHTS: Record<ReceiptRole, number> = {
+const ROLE_WEIGHTS: Record<ReceiptEntry['role'], number> = {
   amountDue: 40,
   total: 30,
   subtotal: 12,
   payment: 10,
-  rounding: 8,
   item: 4,
+  rounding: 2,
   adjustment: 2,
   change: 1,
+  count: 1,
 };
-/** Multiplies the weight of an amount that equals the payment less the change. */
-const SETTLED_FACTOR = 5;
-/** Multiplies the weight of an amount that equals a payment, when no change is printed. */
+/** Applies to an amount that equals the payment less the change. */
+const SETTLED_FACTOR = 4;
+/** Applies to an amount that equals the payment, when no change is printed. */
 const PAID_FACTOR = 2;
 /** A later total includes the rounding, tax or tip that follows an earlier one. */
 const LAST_TOTAL_FACTOR = 1.5;
-/** Totals below the payment belong to a tax summary or a loyalty statement. */
+/** Totals in the footer belong to a tax summary or a loyalty statement. */
 const FOOTER_FACTOR = 0.3;
-/** On a receipt that prints cents, an integer is probably a count. */
-const INTEGER_FACTOR = 0.2;
+const MAX_TAG_KEYWORD_COUNT = 2;
+const MIN_TAG_HEIGHT_RATIO = 1.5;
+const MAX_PAYMENT_COUNT = 5;
 
-/** Returns a weight for each of `prices`, highest for the total, or null if this is no receipt. */
-export function weighReceiptPrices(prices: Price[]): number[] | null {
-  const entries = prices.map((price): Entry => ({ price, role: getReceiptRole(price.label) }));
-  const printsCents = entries.some(({ price, role }) => price.hasCents && role !== 'item');
-  const isMoney = ({ hasCents, mark, amount }: Price): boolean =>
-    !printsCents || hasCents || mark !== null || !amount.isInteger();
-  const summary = entries.filter(({ price, role }) => role !== 'item' && isMoney(price));
-  if (!isReceipt(summary, prices)) return null;
+const TAX_SUMMARY_PATTERN = /summary|analysis|breakdown|desglose/i;
 
-  const footerRowIndex = findFooterRowIndex(summary);
-  const lastTotal = summary
-    .filter((entry) => isTotal(entry) && entry.price.rowIndex <= footerRowIndex)
+/** Returns a weight for each of `prices`, highest for the total, or null if `rows` are no receipt. */
+export function weighReceiptPrices(prices: Price[], rows: TextLine[][]): number[] | null {
+  const entries = classifyReceiptPrices(prices);
+  if (!isReceipt(entries)) return null;
+
+  const lastBodyRowIndex = findLastBodyRowIndex(entries, rows);
+  const lastTotal = entries
+    .filter(({ role }) => role === 'amountDue' || role === 'total')
+    .filter(({ price }) => price.rowIndex <= lastBodyRowIndex && !price.amount.isZero())
     .pop();
-  const change = summary.find(({ role }) => role === 'change')?.price.amount;
-  const paidAmounts = summary
-    .filter(({ role }) => role === 'payment')
-    .map(({ price }) => price.amount.minus(change ?? 0).toFixed());
-  const paidAmountSet = new Set(paidAmounts);
+  const [change] = getAmounts(entries, 'change');
+  const paidAmounts = getAmounts(entries, 'payment')
+    .slice(-MAX_PAYMENT_COUNT)
+    .map((amount) => amount.minus(change ?? 0));
 
-  return entries.map(({ price, role }) => {
-    let weight = ROLE_WEIGHTS[role];
-    if (paidAmountSet.has(price.amount.toFixed())) weight *= change ? SETTLED_FACTOR : PAID_FACTOR;
-    if (price.rowIndex === lastTotal?.price.rowIndex) weight *= LAST_TOTAL_FACTOR;
-    if (price.rowIndex > footerRowIndex) weight *= FOOTER_FACTOR;
-    return isMoney(price) ? weight : weight * INTEGER_FACTOR;
+  return entries.map((entry) => {
+    const { amount, rowIndex } = entry.price;
+    let weight = ROLE_WEIGHTS[entry.role];
+    if (paidAmounts.some((paidAmount) => paidAmount.eq(amount))) {
+      weight *= change ? SETTLED_FACTOR : PAID_FACTOR;
+    }
+    if (entry === lastTotal) weight *= LAST_TOTAL_FACTOR;
+    return rowIndex > lastBodyRowIndex ? weight * FOOTER_FACTOR : weight;
   });
 }
 
-function isTotal({ role, price }: Entry): boolean {
-  return (role === 'amountDue' || role === 'total') && !price.amount.isZero();
+function getAmounts(entries: ReceiptEntry[], role: ReceiptEntry['role']): Decimal[] {
+  return entries.filter((entry) => entry.role === role).map(({ price }) => price.amount);
 }
 
-/** One or two keywords beside a much larger price are a product name or a card price on a tag. */
-function isReceipt(summary: Entry[], prices: Price[]): boolean {
-  const sums = summary.filter(
-    (entry) => isTotal(entry) || ['subtotal', 'change'].includes(entry.role),
+/** A keyword or two beside a much larger price is a product name or a card price on a tag. */
+function isReceipt(entries: ReceiptEntry[]): boolean {
+  const keywordEntries = entries.filter(
+    ({ role }) => isSum(role) || role === 'payment' || role === 'change',
   );
-  if (summary.length > 2) return sums.length > 0 || summary.some(({ role }) => role === 'payment');
-
-  return sums.some((sum) => prices.every(({ box }) => box.height <= sum.price.box.height * 2));
+  return (
+    keywordEntries.length > MAX_TAG_KEYWORD_COUNT ||
+    keywordEntries.some(({ price: { box } }) =>
+      entries.every(({ price }) => price.box.height < box.height * MIN_TAG_HEIGHT_RATIO),
+    )
+  );
 }
 
-/** Returns the row of the first payment or change that follows a sum. */
-function findFooterRowIndex(summary: Entry[]): number {
-  const sumIndex = summary.findIndex((entry) => isTotal(entry) || entry.role === 'subtotal');
-  const payment = summary
-    .slice(sumIndex + 1)
-    .find(({ role }) => role === 'payment' || role === 'change');
-  return payment?.price.rowIndex ?? Infinity;
+/** The body ends at the first payment, change or tax summary that follows a sum. */
+function findLastBodyRowIndex(entries: ReceiptEntry[], rows: TextLine[][]): number {
+  const sumRowIndex = entries.find(({ role }) => isSum(role))?.price.rowIndex ?? 0;
+  const payment = entries.find(
+    ({ price, role }) => price.rowIndex > sumRowIndex && (role === 'payment' || role === 'change'),
+  );
+  const summaryRowIndex = rows.findIndex(
+    (row, index) => index > sumRowIndex && row.some(({ text }) => TAX_SUMMARY_PATTERN.test(text)),
+  );
+  return Math.min(
+    payment?.price.rowIndex ?? rows.length,
+    summaryRowIndex === -1 ? rows.length : summaryRowIndex,
+  );
 }

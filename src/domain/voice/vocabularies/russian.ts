@@ -3,6 +3,8 @@ import type { Vocabulary } from './vocabulary';
 
 const SOFT_ENDINGS = 'ь и ью';
 const ADJECTIVE_ENDINGS = 'ая ой ую ые ых ым ыми';
+const ESTIMATE_START = '^(?:ну |где.то |примерно )*';
+const DIGIT_WORD = '(?:дв[ае]|три|четыре|пять|шесть|семь|восемь|девять)(?![а-я])';
 const SLANG_MILLIONS = inflectRussianNouns('лимон');
 
 export const RUSSIAN: Vocabulary = {
@@ -86,10 +88,13 @@ export const RUSSIAN: Vocabulary = {
     ],
     [/^(?=(?:рубль|доллар) |(?:штука|лимон) (?:рубл|доллар|бакс|евро))/, 'один '],
     // Inverted order marks an estimate: "тысяч пять" is about 5000.
-    [/^((?:ну |где.то |примерно )*)(тысяч|тыщ|миллионов|косареи) (\S+)/, '$1$3 $2'],
     [
-      /^((?:ну |где.то |примерно )*)(тысячи|тыщи|миллиона|косаря) (полторы|полтора|две|два|три|четыре)(?= |$)/,
-      '$1$3 $2',
+      new RegExp(`${ESTIMATE_START}(тысяч|тыщ|миллионов|косареи) (\\S+(?: ${DIGIT_WORD})?)`),
+      '$2 $1',
+    ],
+    [
+      new RegExp(`${ESTIMATE_START}(тысячи|тыщи|миллиона|косаря) (полтор[аы]|${DIGIT_WORD})`),
+      '$2 $1',
     ],
   ],
   hasImplicitHundreds: false,
