@@ -47,11 +47,13 @@ def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
 
 @cli.command("worker")
 def run_worker() -> None:
-    """Run the worker with beat, starting with one rate refresh."""
+    """Run the worker with beat, starting with one rate refresh and one history backfill."""
     worker = create_worker(Settings())
     worker.conf.beat_scheduler = "celery.beat:Scheduler"
     worker.send_task("refresh_rates")
-    worker.worker_main(["--quiet", "worker", "--beat", "--pool=solo"])
+    worker.send_task("backfill_history")
+    # Several threads, so that alerts do not wait for the backfill.
+    worker.worker_main(["--quiet", "worker", "--beat", "--pool=threads", "--concurrency=4"])
 
 
 if __name__ == "__main__":

@@ -1,11 +1,16 @@
 """The `kurso` command for operators."""
 
 import json
+from pathlib import Path
+from typing import Annotated
 
 import typer
 
 from kurso.app import create_app
 from kurso.assets.catalogue import get_catalogue
+from kurso.history.csv_import.jobs import ImportReport, import_closes
+from kurso.history.csv_import.table import InvalidClosesFileError
+from kurso.history.jobs import backfill_history
 from kurso.jobs import run_job
 from kurso.migration import migrate_database
 from kurso.rates.jobs import refresh_rates
@@ -34,6 +39,41 @@ def run_rate_refresh() -> None:
     """Read the rate feeds once, without waiting for the schedule."""
     if not run_job(refresh_rates, Settings()):
         raise SystemExit("no feed in RATE_FEED_URLS returned a valid rate")
+
+
+@cli.command("backfill-history")
+def run_history_backfill() -> None:
+    """Fill the days without a close from the history feeds, without waiting for the schedule."""
+    settings = Settings()
+    if not settings.history_feed_urls:
+        raise SystemExit("HISTORY_FEED_URLS is not set")
+    if not run_job(backfill_history, settings):
+        raise SystemExit("a feed in HISTORY_FEED_URLS failed: run the command again to resume")
+
+
+def print_import_progress(report: ImportReport) -> None:
+    processed_count = report.imported_count + report.rejected_count
+    is_finished = processed_count == report.row_count
+    typer.echo(f"\r{processed_count:,} of {report.row_count:,} rows", err=True, nl=is_finished)
+
+
+@cli.command("import-closes")
+def run_closes_import(file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)]) -> None:
+    """Import a CSV file with the columns asset_code, quote (USD), date and close.
+
+    Valid rows replace stored closes. The exit code is 1 if any row is rejected.
+    """
+    try:
+        report = run_job(
+            lambda context: import_closes(context, file, print_import_progress), Settings()
+        )
+    except InvalidClosesFileError as error:
+        raise SystemExit(f"nothing imported: {error}") from None
+    for row in report.rejected_rows:
+        typer.echo(f"line {row.line_number}: {row.cause}", err=True)
+    typer.echo(f"{report.imported_count:,} rows imported, {report.rejected_count:,} rejected")
+    if report.rejected_count:
+        raise typer.Exit(1)
 
 
 @cli.command("openapi")

@@ -7,7 +7,7 @@ from typing import Any
 from fastapi import Request, Response
 
 # The approximate memory of an instance with an empty body.
-INSTANCE_OVERHEAD_BYTES = 1024
+INSTANCE_OVERHEAD_BYTES = 3072
 
 NOT_MODIFIED_RESPONSE: dict[int | str, dict[str, Any]] = {
     304: {"description": "The body matches the ETag in If-None-Match"}
@@ -16,18 +16,22 @@ NOT_MODIFIED_RESPONSE: dict[int | str, dict[str, Any]] = {
 
 class PreparedResponse:
     def __init__(self, json_body: bytes) -> None:
-        self._body = json_body
-        self._gzip_body = gzip.compress(json_body, mtime=0)
+        gzip_body = gzip.compress(json_body, mtime=0)
         # Weak, because the identity and gzip encodings share it.
-        self._etag = f'W/"{hashlib.blake2b(json_body, digest_size=12).hexdigest()}"'
-        self._headers = {"etag": self._etag, "cache-control": "no-cache", "vary": "accept-encoding"}
-        self._gzip_headers = {**self._headers, "content-encoding": "gzip"}
-        self.byte_count = len(self._body) + len(self._gzip_body) + INSTANCE_OVERHEAD_BYTES
+        etag = f'W/"{hashlib.blake2b(json_body, digest_size=12).hexdigest()}"'
+        headers = {"etag": etag, "cache-control": "no-cache", "vary": "accept-encoding"}
+        gzip_headers = headers | {"content-encoding": "gzip"}
+        self._etag = etag.encode()
+        self._not_modified_response = Response(status_code=304, headers=headers)
+        self._identity_response = Response(json_body, 200, headers, "application/json")
+        self._gzip_response = Response(gzip_body, 200, gzip_headers, "application/json")
+        self.byte_count = len(json_body) + len(gzip_body) + INSTANCE_OVERHEAD_BYTES
 
-    def create_response(self, request: Request) -> Response:
-        headers = request.headers
-        if self._etag in headers.get("if-none-match", ""):
-            return Response(status_code=304, headers=self._headers)
-        if "gzip" in headers.get("accept-encoding", ""):
-            return Response(self._gzip_body, 200, self._gzip_headers, "application/json")
-        return Response(self._body, 200, self._headers, "application/json")
+    def select_response(self, request: Request) -> Response:
+        """Returns an instance that requests share, so the caller must not modify it."""
+        headers = dict(request.scope["headers"])
+        if self._etag in headers.get(b"if-none-match", b""):
+            return self._not_modified_response
+        if b"gzip" in headers.get(b"accept-encoding", b""):
+            return self._gzip_response
+        return self._identity_response

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 from pydantic.alias_generators import to_camel
 
 from kurso.assets.validation import KnownAssetCode
@@ -22,11 +22,25 @@ ALERT_TYPE_BY_FIELD_NAME: dict[str, AlertType] = {
     "time_of_day": "daily",
 }
 
+MAX_DECIMAL_COUNT = 60
+
+
+def validate_decimal_count(value: Decimal) -> Decimal:
+    """Counts trailing zeros, which pydantic's `decimal_places` ignores and NUMERIC stores."""
+    if -int(value.as_tuple().exponent) > MAX_DECIMAL_COUNT:
+        raise ValueError(f"value must have at most {MAX_DECIMAL_COUNT} decimal places")
+    return value
+
+
 ThresholdPct = Annotated[
-    DecimalString, Field(gt=0, le=1000, decimal_places=50, description="5 means 5%")
+    DecimalString,
+    Field(gt=0, le=1000, description="5 means 5%"),
+    AfterValidator(validate_decimal_count),
 ]
 TargetRate = Annotated[
-    DecimalString, Field(gt=0, le=Decimal("1e36"), decimal_places=50, description="Quote per base")
+    DecimalString,
+    Field(gt=0, le=Decimal("1e36"), description="Quote per base"),
+    AfterValidator(validate_decimal_count),
 ]
 TimeOfDay = Annotated[
     str,

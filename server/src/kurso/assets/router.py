@@ -17,4 +17,4 @@ def prepare_catalogue() -> PreparedResponse:
 
 @router.get("/assets", response_model=list[Asset], responses=NOT_MODIFIED_RESPONSE)
 async def list_assets(request: Request) -> Response:
-    return prepare_catalogue().create_response(request)
+    return prepare_catalogue().select_response(request)

@@ -7,6 +7,7 @@ from typing import TypeVar
 from cryptography import x509
 from cryptography.hazmat.primitives.serialization import Encoding, PublicFormat
 from cryptography.x509.verification import (
+    Criticality,
     ExtensionPolicy,
     PolicyBuilder,
     Store,
@@ -21,6 +22,11 @@ from kurso.schemas import Schema
 # The same root also certifies developers' keys. These extensions mark the store's own chain.
 RECEIPT_SIGNER_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.11.1")
 INTERMEDIATE_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.2.1")
+
+# The default policies describe TLS certificates, which the store's are not.
+CA_POLICY = ExtensionPolicy.permit_all().require_present(
+    x509.BasicConstraints, Criticality.AGNOSTIC, None
+)
 
 
 class SignedHeader(BaseModel):
@@ -47,9 +53,7 @@ def verify_certificate_chain(
         .store(Store([root_certificate]))
         # A yearly receipt can outlive the certificate that signed it.
         .time(signed_at)
-        .extension_policies(
-            ca_policy=ExtensionPolicy.webpki_defaults_ca(), ee_policy=ExtensionPolicy.permit_all()
-        )
+        .extension_policies(ca_policy=CA_POLICY, ee_policy=ExtensionPolicy.permit_all())
         .build_client_verifier()
     )
     signer, issuer, _root = verifier.verify(leaf, [intermediate]).chain

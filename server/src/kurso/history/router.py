@@ -38,4 +38,4 @@ async def get_history(
         raise ApiError(422, "invalid_request", "query: pass exactly one of range and startDate")
     cache: HistoryCache = request.app.state.history_cache
     response = await cache.get_response(HistoryQuery(asset, quote, start_date, current_date))
-    return response.create_response(request)
+    return response.select_response(request)

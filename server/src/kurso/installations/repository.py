@@ -1,7 +1,7 @@
 import hashlib
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -41,4 +41,21 @@ async def create_installation(session: AsyncSession, install_id: UUID) -> Instal
 async def erase_installation(session: AsyncSession, install_id: UUID) -> None:
     await session.execute(
         delete(Installation).where(Installation.install_id_hash == hash_install_id(install_id))
+    )
+
+
+async def remove_push_token(session: AsyncSession, installation: Installation) -> None:
+    """Removes the token that `installation` was loaded with. A renewed token stays."""
+    # Waiting for the row could deadlock with its erasure, which waits for the caller's outbox rows.
+    unchanged_ids = (
+        select(Installation.id)
+        .where(
+            Installation.id == installation.id, Installation.push_token == installation.push_token
+        )
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    await session.execute(
+        update(Installation)
+        .where(Installation.id.in_(unchanged_ids))
+        .values(push_token=None, push_platform=None)
     )

@@ -7,13 +7,28 @@ import httpx
 import structlog
 from pydantic import HttpUrl
 
-from kurso.rates.feed_formats import InvalidFeedReplyError, decode_feed_rows
+from kurso.rates.feed_formats import FeedRow, InvalidFeedReplyError, decode_feed_rows
 from kurso.rates.normalization import normalize_rates
 from kurso.rates.rate import RatesByCode
 
 FEED_TIMEOUT_SECONDS = 20
+FEED_ERRORS = (httpx.RequestError, TimeoutError, InvalidFeedReplyError)
 
 logger = structlog.get_logger()
+
+
+class FeedNotFoundError(InvalidFeedReplyError):
+    pass
+
+
+async def fetch_feed_rows(client: httpx.AsyncClient, url: str) -> list[FeedRow]:
+    """Raises one of FEED_ERRORS on failure."""
+    async with asyncio.timeout(FEED_TIMEOUT_SECONDS):
+        response = await client.get(url, timeout=None, follow_redirects=True)
+    if not response.is_success:
+        error_type = FeedNotFoundError if response.status_code == 404 else InvalidFeedReplyError
+        raise error_type(f"unexpected status_code={response.status_code}")
+    return decode_feed_rows(response.content)
 
 
 async def fetch_feeds(feed_urls: list[HttpUrl], current_time: datetime) -> list[RatesByCode]:
@@ -21,15 +36,11 @@ async def fetch_feeds(feed_urls: list[HttpUrl], current_time: datetime) -> list[
 
     async def fetch_feed(feed_index: int, url: HttpUrl) -> RatesByCode:
         try:
-            async with asyncio.timeout(FEED_TIMEOUT_SECONDS):
-                response = await client.get(str(url))
-            if not response.is_success:
-                raise InvalidFeedReplyError(f"unexpected status_code={response.status_code}")
-            return normalize_rates(decode_feed_rows(response.content), current_time)
-        except (httpx.RequestError, TimeoutError, InvalidFeedReplyError) as error:
+            return normalize_rates(await fetch_feed_rows(client, str(url)), current_time)
+        except FEED_ERRORS as error:
             # The URL is not logged, because it may hold an API key.
             logger.warning("feed_failed", feed_index=feed_index, host=url.host, error=repr(error))
             return {}
 
-    async with httpx.AsyncClient(timeout=None, follow_redirects=True) as client:
+    async with httpx.AsyncClient() as client:
         return await asyncio.gather(*(fetch_feed(*feed) for feed in enumerate(feed_urls)))

@@ -1,5 +1,7 @@
 import structlog
 
+from kurso.history.close import convert_to_closes
+from kurso.history.repository import save_closes
 from kurso.jobs import JobContext
 from kurso.rates.feed_client import fetch_feeds
 from kurso.rates.merge import merge_rates
@@ -17,7 +19,11 @@ async def refresh_rates(context: JobContext) -> bool:
 
     async with context.session_factory.begin() as session:
         await lock_snapshots(session)
-        rates = merge_rates(await get_latest_rates(session), feed_rates, context.current_time)
+        previous_rates = await get_latest_rates(session)
+        rates = merge_rates(previous_rates, feed_rates, context.current_time)
         await save_snapshot(session, rates, context.current_time)
+        # A rate carried forward must not replace a close that the operator has imported since.
+        new_rates = {code: rate for code, rate in rates.items() if rate != previous_rates.get(code)}
+        await save_closes(session, convert_to_closes(new_rates), overwrite=True)
     logger.info("snapshot_saved", rate_count=len(rates))
     return True

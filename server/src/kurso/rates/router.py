@@ -15,4 +15,4 @@ async def get_rates(request: Request) -> Response:
     cache: SnapshotCache = request.app.state.snapshot_cache
     if cache.response is None:
         raise ApiError(503, "rates_unavailable", "no rate snapshot has been loaded")
-    return cache.response.create_response(request)
+    return cache.response.select_response(request)
