@@ -7,7 +7,7 @@ export interface ReceiptEntry {
   role: ReceiptRole | 'count';
 }
 
-const MAX_ROUNDING_DIFFERENCE = 0.05;
+const CASH_ROUNDING_STEP = 0.05;
 
 /** Gives each price its role on a receipt, by its label and by the arithmetic of the sums. */
 export function classifyReceiptPrices(prices: Price[]): ReceiptEntry[] {
@@ -52,7 +52,7 @@ function findUnlabelledTotals(entries: ReceiptEntry[]): ReceiptEntry[] {
       surcharges = surcharges.plus(price.amount);
     } else if (sum !== null && role !== 'count') {
       const difference = price.amount.minus(sum).minus(surcharges).abs();
-      if (difference.lte(MAX_ROUNDING_DIFFERENCE)) return { price, role: 'total' };
+      if (difference.lt(CASH_ROUNDING_STEP)) return { price, role: 'total' };
     }
     return entry;
   });

@@ -16,6 +16,7 @@ const PREVIOUS_WORD_PATTERN =
 const NEXT_WORD_PATTERN = /^( ?[-–] ?\d[\d.,]*)?((?! [^\s\d/]+\d) ?[^\s\d()*,:;=+!/–-]+)/;
 // Moneda nacional, in Mexico. With no `$`, the same letters are a misread `мл`.
 const NATIONAL_CURRENCY_PATTERN = /^ ?m\.?n\.?$/i;
+const LETTERS_PATTERN = /^[A-Z]+$/;
 const ALPHABETIC_WORD_PATTERN = /^([a-zа-яà-ÿ]+)\.? ?$/i;
 
 /** Finds the currency written beside a number, given the text before and after it. */
@@ -23,11 +24,15 @@ export function findAdjacentCurrency(prefix: string, suffix: string): AdjacentCu
   const previousWord = PREVIOUS_WORD_PATTERN.exec(prefix)?.[1] ?? '';
   const nextMatch = NEXT_WORD_PATTERN.exec(suffix);
   const nextWord = nextMatch?.[2] ?? '';
-  const isEntireLine = previousWord + nextWord === prefix + suffix;
+  const isInProductCode =
+    (LETTERS_PATTERN.test(previousWord) && /^-?[a-z]/i.test(suffix)) ||
+    (LETTERS_PATTERN.test(nextWord) && /^[\d-]/.test(suffix.slice(nextMatch?.[0].length)));
+  if (isInProductCode) return { mark: null, prefixLength: 0, suffixLength: 0 };
 
+  const isEntireLine = previousWord + nextWord === prefix + suffix;
   const previousMark = isProductWord(previousWord, prefix, suffix)
     ? null
-    : readMark(previousWord, isEntireLine && !previousWord.includes(' $'));
+    : readMark(previousWord, isEntireLine);
   const isNationalCurrency = previousMark?.isBareDollar && NATIONAL_CURRENCY_PATTERN.test(nextWord);
   const nextMark = readMark(
     isNationalCurrency ? 'MXN' : nextWord,
@@ -55,10 +60,10 @@ function isProductWord(word: string, prefix: string, suffix: string): boolean {
   return isAmbiguous && (word !== prefix || suffix !== '');
 }
 
-/** Without `allowsHomograph`, the `PEN` of `BLUE PEN $2.50` is a word and not a code. */
+/** The `PEN` of `PEN $2.50` is always a word; that of `PEN 2.50` is a code if `allowsHomograph`. */
 function readMark(word: string, allowsHomograph: boolean): CurrencyMark | null {
   const sign = word.trim();
-  const isHomograph = HOMOGRAPH_CODES.has(sign.slice(0, 3).toUpperCase());
-  if (isHomograph && !allowsHomograph) return sign.endsWith('$') ? findCurrencyMark('$') : null;
-  return findCurrencyMark(sign);
+  if (!HOMOGRAPH_CODES.has(sign.slice(0, 3).toUpperCase())) return findCurrencyMark(sign);
+  if (sign.endsWith(' $')) return findCurrencyMark('$');
+  return allowsHomograph ? findCurrencyMark(sign) : null;
 }

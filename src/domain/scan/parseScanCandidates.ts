@@ -19,7 +19,7 @@ export function parseScanCandidates(
   const rows = groupRows(joinRaisedCents(lines));
   const prices = findPrices(rows);
   const weights = weighReceiptPrices(prices, rows) ?? prices.map(weighTagPrice);
-  const imageMark = findImageCurrency(prices, lines);
+  const imageMark = findImageCurrency(prices, rows);
 
   const candidates = prices
     .map((price, index) => ({ price, index, weight: weights[index] ?? 0 }))

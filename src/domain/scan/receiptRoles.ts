@@ -5,9 +5,10 @@ export type ReceiptRole =
 
 const TAX = 'tax(?!i) gst vat> hst sst iva> i\\.v\\.a ieps impuesto ндс налог';
 const TOTAL = 't[o0a]ta[l1i] tota> tot> ttl> итог всего';
-const AMOUNT_DUE = `grand_total gran_total nett?> final rounded payable due> to_pay> to_be_paid a_pagar neto>
-  к_оплате`;
-const SUBTOTAL = 'sub_t(o?ta?l|ot) gross amount amt> balance importe monto suma> подытог сумма';
+const AMOUNT_DUE = `grand_total gran_total nett?> final rounded payable (total|amount|amt|balance)_due
+  to_pay> to_be_paid a_pagar neto> к_оплате`;
+const SUBTOTAL =
+  'sub_t(o?ta?l|ot) gross amount amt> balance due> importe monto suma> подытог сумма';
 const ROUNDING = 'round rnd adj redondeo округл';
 const CHANGE = 'change cambio vuelto сдача';
 const PAYMENT = `cash>(?!_round) tender paid pay(ment)?> received accepted visa master amex credit debit card>
@@ -29,7 +30,10 @@ const INCLUSION_PATTERN = createKeywordPattern(
 /** The first match decides. */
 const ROLE_PATTERNS: [ReceiptRole, RegExp][] = [
   ['change', createKeywordPattern(CHANGE)],
-  ['subtotal', createKeywordPattern('sub_t excl? before without sin> antes подытог без>')],
+  [
+    'subtotal',
+    createKeywordPattern('sub_t total_include[ds] excl? before without sin> antes подытог без>'),
+  ],
   ['adjustment', ADJUSTMENT_PATTERN],
   ['amountDue', createKeywordPattern(AMOUNT_DUE)],
   ['payment', createKeywordPattern(PAYMENT)],
