@@ -45,7 +45,7 @@ export type CellCause =
 
 export type RejectedRow = { rowNumber: number; value: string } & (
   | { cause: CellCause; field: ImportField }
-  /** The row has a cell, `value`, beyond the header's last column. */
+  /** The row has more cells than the header; `value` is the extra one. */
   | { cause: 'extraCell' }
   /** `availableQuantity` is the quantity held on `date`, less what later stored sales need. */
   | { cause: 'oversell'; assetCode: string; date: CalendarDate; availableQuantity: Decimal }

@@ -10,7 +10,8 @@ import {
   type ParseOptions,
 } from './importTypes';
 import { memoizeByText } from './memoizeByText';
-import { parseRows, type Table, type TableRow } from './parseRows';
+import { parseRows } from './parseRows';
+import type { Table, TableRow } from './table';
 
 type JsonObject = Record<string, unknown>;
 

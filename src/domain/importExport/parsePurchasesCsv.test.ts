@@ -27,6 +27,7 @@ describe('a file as a spreadsheet saves it', () => {
     ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
     ['padded cells', `${HEADER}\n${ROW}`.replaceAll(',', ' , ')],
     ['a title and blank rows', `My purchases; 2025\n\n${HEADER}\n,,,,,,\n${ROW}`],
+    ['trailing delimiters', `${HEADER}\n${ROW},,\n${HEADER}`],
     ['a repeated header', `${HEADER}\n${HEADER}\n${ROW}`],
     ['200,000 trailing blank rows', `${HEADER}\n${ROW}${'\n,,,,,,'.repeat(200_000)}`],
     [
@@ -111,6 +112,14 @@ describe('a rejected row', () => {
   it('reports a cell beyond the last column', () => {
     expect(parseLines(HEADER, `${ROW}first, second`).rejectedRows).toEqual([
       { rowNumber: 2, cause: 'extraCell', value: 'second' },
+    ]);
+  });
+
+  it('reports a number that an unquoted comma splits before a blank last cell', () => {
+    const header = 'date,portfolio,asset,price_currency,quantity,unit_price,note';
+
+    expect(parseLines(header, '2025-01-06,Main,BTC,USD,1,5,60000,').rejectedRows).toEqual([
+      { rowNumber: 2, cause: 'extraCell', value: '5' },
     ]);
   });
 

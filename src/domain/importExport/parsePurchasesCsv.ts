@@ -12,7 +12,8 @@ import {
   type ParsedFile,
   type ParseOptions,
 } from './importTypes';
-import { parseRows, type TableRow } from './parseRows';
+import { parseRows } from './parseRows';
+import type { TableRow } from './table';
 
 /** Bounds memory, while leaving room for titles and blank rows between the purchases. */
 const MAX_PARSED_ROW_COUNT = 3 * MAX_IMPORT_ROW_COUNT;
@@ -27,7 +28,7 @@ export function parsePurchasesCsv(text: string, options: ParseOptions): ParsedFi
   if (headerError) return createFailedFile(headerError);
 
   const { delimiter, newline, columnIndexes } = header;
-  const { data, errors, meta } = Papa.parse<string[]>(trimBlankRows(sheetText, delimiter), {
+  const { data, errors, meta } = Papa.parse<string[]>(trimBlankRows(sheetText, header), {
     delimiter,
     newline,
     preview: MAX_PARSED_ROW_COUNT,
@@ -63,11 +64,12 @@ export function parsePurchasesCsv(text: string, options: ParseOptions): ParsedFi
 }
 
 /** Removes trailing blank rows. A spreadsheet saves a million of them for a formatted column. */
-function trimBlankRows(text: string, delimiter: string): string {
+function trimBlankRows(text: string, { delimiter, newline }: CsvHeader): string {
   const blankCharacters = `${delimiter} \r\n`;
   let endIndex = text.length;
   while (endIndex > 0 && blankCharacters.includes(text.charAt(endIndex - 1))) endIndex -= 1;
-  return text.slice(0, endIndex);
+  const newlineIndex = text.indexOf(newline, endIndex);
+  return newlineIndex === -1 ? text : text.slice(0, newlineIndex + 1);
 }
 
 /** Returns the rows after `header`, except blank rows and repetitions of `header`. */

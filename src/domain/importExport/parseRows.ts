@@ -3,7 +3,6 @@ import { getPortfolioNameError, normalizePortfolioName } from '../portfolio/port
 import { getNoteError, getPriceError, getQuantityError } from '../portfolio/validatePurchase';
 import { createDateParser } from './cells/dateColumn';
 import { createNumberParser, type NumberColumn, type NumberParser } from './cells/numberColumn';
-import type { ColumnIndexes } from './columns';
 import type {
   CellCause,
   ImportField,
@@ -13,21 +12,7 @@ import type {
   RejectedRow,
 } from './importTypes';
 import { memoizeByText } from './memoizeByText';
-
-export interface TableRow {
-  rowNumber: number;
-  cells: string[];
-}
-
-/** The purchases of a CSV or JSON file, as text. */
-export interface Table {
-  rows: TableRow[];
-  columnIndexes: ColumnIndexes;
-  columnCount: number;
-  isLoneDotDecimal: boolean;
-  /** Returns the user's text from a name or note cell. */
-  decodeText: (cell: string) => string;
-}
+import { findExtraCell, getCell, type Table, type TableRow } from './table';
 
 const SALE_SIDE_PATTERN = /^\s*(?:s\s*$|sell|sale|sold|venta|vend|прода)/i;
 
@@ -37,18 +22,16 @@ export function parseRows(table: Table, options: ParseOptions): ParsedRows {
   const validRows: ImportRow[] = [];
   const rejectedRows: RejectedRow[] = [];
   for (const row of table.rows) {
-    const result = findExtraCell(row, table.columnCount) ?? parseRow(row);
+    const extraCell = findExtraCell(row, table);
+    if (extraCell !== null) {
+      rejectedRows.push({ rowNumber: row.rowNumber, cause: 'extraCell', value: extraCell.trim() });
+      continue;
+    }
+    const result = parseRow(row);
     if ('cause' in result) rejectedRows.push(result);
     else validRows.push(result);
   }
   return { validRows, rejectedRows };
-}
-
-/** An unquoted delimiter, as in `0,5`, shifts the later cells of its row into other columns. */
-function findExtraCell({ rowNumber, cells }: TableRow, columnCount: number): RejectedRow | null {
-  if (cells.length <= columnCount) return null;
-  const value = cells.slice(columnCount).find((cell) => cell.trim() !== '');
-  return value === undefined ? null : { rowNumber, cause: 'extraCell', value: value.trim() };
 }
 
 function createRowParser(
@@ -135,10 +118,6 @@ function createRowParser(
       fee,
     };
   };
-}
-
-function getCell(row: TableRow, columnIndex: number | undefined): string {
-  return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
 }
 
 function applySide(quantity: Decimal, sideCell: string): Decimal {
