@@ -1,16 +1,21 @@
 from datetime import UTC, datetime
+from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
 from hypothesis import settings as hypothesis_settings
 
 from dev.databases import create_temporary_database
+from dev.fake_receipt_verifier import FakeReceiptVerifier
+from kurso.alerts.jobs import evaluate_rate_alerts
 from kurso.app import create_app
+from kurso.clock import get_current_time
 from kurso.database import Model, open_database
 from kurso.jobs import JobContext
 from kurso.migration import migrate_database
 from kurso.settings import Settings
-from tests.support import StubHttpServer, open_client
+from tests.stub_gateway import StubGateway
+from tests.support import CURRENT_TIME, StubHttpServer, open_client, store_rates
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -52,8 +57,21 @@ def install_id():
 
 
 @pytest.fixture
-def app(settings):
-    return create_app(settings)
+def clock():
+    """Holds the time that requests see."""
+    return SimpleNamespace(current_time=CURRENT_TIME)
+
+
+@pytest.fixture
+def receipt_verifier():
+    return FakeReceiptVerifier()
+
+
+@pytest.fixture
+def app(settings, receipt_verifier, clock):
+    api = create_app(settings, receipt_verifier)
+    api.dependency_overrides[get_current_time] = lambda: clock.current_time
+    return api
 
 
 @pytest.fixture
@@ -67,3 +85,23 @@ async def client(app, session_factory, install_id):
 def http_server():
     with StubHttpServer() as server:
         yield server
+
+
+@pytest.fixture
+def gateway():
+    with StubGateway() as server:
+        yield server
+
+
+@pytest.fixture
+async def evaluate_rates(session_factory, create_job_context, clock):
+    """Stores MXN at 17.9 and EUR at 0.9, and returns a function that evaluates new rates."""
+    value_by_code = {"MXN": "17.9", "EUR": "0.9", "BTC": "0.00001"}
+    await store_rates(session_factory, **value_by_code)
+
+    async def evaluate_snapshot(**changed_values):
+        value_by_code.update(changed_values)
+        await store_rates(session_factory, **value_by_code)
+        return await evaluate_rate_alerts(create_job_context(clock.current_time))
+
+    return evaluate_snapshot

@@ -26,3 +26,8 @@ def test_validation_error_omits_the_password():
         Settings(database_url="mysql://kurso:secret@localhost/kurso")
 
     assert "secret" not in str(error.value)
+
+
+def test_history_feed_must_be_an_http_url():
+    with pytest.raises(ValidationError, match="history_feed_urls"):
+        Settings(database_url=DATABASE_URL, history_feed_urls="127.0.0.1/{date}.json")

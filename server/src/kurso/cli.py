@@ -71,7 +71,7 @@ def run_closes_import(file: Annotated[Path, typer.Argument(exists=True, dir_okay
         raise SystemExit(f"nothing imported: {error}") from None
     for row in report.rejected_rows:
         typer.echo(f"line {row.line_number}: {row.cause}", err=True)
-    typer.echo(f"{report.imported_count:,} rows imported, {report.rejected_count:,} rejected")
+    typer.echo(f"Rows imported: {report.imported_count:,}, rejected: {report.rejected_count:,}")
     if report.rejected_count:
         raise typer.Exit(1)
 

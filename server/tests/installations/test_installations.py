@@ -1,12 +1,11 @@
 import asyncio
 import hashlib
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 
 from kurso.installations.models import Installation
-from tests.support import count_rows
+from tests.support import count_rows, create_identity_headers
 
 BODY = {"language": "es", "timeZone": "America/Mexico_City"}
 
@@ -59,7 +58,7 @@ async def test_rejected_write_creates_no_installation(client, session_factory):
 
 
 async def test_delete_erases_only_the_caller(client, session_factory):
-    other_headers = {"X-Install-Id": str(uuid4())}
+    other_headers = create_identity_headers()
     await client.put("/installation", json=BODY)
     await client.put("/installation", json=BODY | {"language": "ru"}, headers=other_headers)
 
@@ -70,3 +69,19 @@ async def test_delete_erases_only_the_caller(client, session_factory):
 
 async def test_delete_succeeds_when_nothing_is_stored(client):
     assert (await client.delete("/installation")).status_code == 204
+
+
+@pytest.mark.parametrize(("changes", "expected"), [({}, "a1:b2"), ({"push": None}, None)])
+async def test_push_token_is_removed_only_by_null(client, session_factory, changes, expected):
+    await client.put("/installation", json=BODY | {"push": {"token": "a1:b2", "platform": "ios"}})
+
+    await client.put("/installation", json=BODY | changes)
+
+    assert (await get_only_installation(session_factory)).push_token == expected
+
+
+@pytest.mark.parametrize("token", ["", "a\0b", "../a", "a" * 4097], ids=len)
+async def test_malformed_push_token_is_rejected(client, token):
+    body = BODY | {"push": {"token": token, "platform": "ios"}}
+
+    assert (await client.put("/installation", json=body)).status_code == 422

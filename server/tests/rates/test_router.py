@@ -1,8 +1,8 @@
 import pytest
-from sqlalchemy import delete, text
+from sqlalchemy import delete
 
 from kurso.rates.models import Snapshot
-from tests.support import open_client, store_rates, wait_until
+from tests.support import disconnect_listeners, open_client, store_rates, wait_until
 
 
 @pytest.fixture
@@ -67,13 +67,7 @@ async def test_new_snapshot_reaches_a_running_process(loaded_client, session_fac
 
 
 async def test_snapshot_saved_while_disconnected_is_loaded(loaded_client, session_factory):
-    async with session_factory.begin() as session:
-        await session.execute(
-            text(
-                "SELECT pg_terminate_backend(pid, 1000) FROM pg_stat_activity"
-                " WHERE datname = current_database() AND query LIKE 'LISTEN%'"
-            )
-        )
+    await disconnect_listeners(session_factory)
 
     await store_rates(session_factory, MXN="18")
 

@@ -43,7 +43,12 @@ PAIRS = select_pair_rates().cte("pairs").prefix_with("MATERIALIZED")
 def select_active_alerts(current_time: datetime) -> Select[int, Decimal, bool, Decimal]:
     """Locks the selected alerts. One that a request is changing is left to the next run."""
     is_free_pair = and_(Alert.base.in_(FREE_CODES), Alert.quote.in_(FREE_CODES))
-    is_premium = Alert.installation_id.in_(select_premium_installation_ids(current_time))
+    # EXISTS, because IN rescans its subquery per row once the ids exceed `work_mem`.
+    is_premium = (
+        select_premium_installation_ids(current_time)
+        .where(Installation.id == Alert.installation_id)
+        .exists()
+    )
     return (
         select(Alert.id, Alert.ref_rate, Alert.is_target_passed, PAIRS.c.rate)
         .join_from(Alert, PAIRS, and_(PAIRS.c.base == Alert.base, PAIRS.c.quote == Alert.quote))

@@ -4,8 +4,6 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kurso.alerts.baseline import reset_baseline
@@ -14,6 +12,7 @@ from kurso.alerts.repository import count_alerts, lock_alert
 from kurso.alerts.schemas import AlertCreate, AlertRule, AlertState, AlertUpdate
 from kurso.errors import ApiError
 from kurso.installations.models import Installation
+from kurso.validation import validate_request_data
 
 MAX_ALERT_COUNT = 100
 
@@ -51,13 +50,8 @@ class AlertService:
         alert = await lock_alert(self.session, self.installation.id, public_id)
         if alert is None:
             raise ApiError(404, "not_found", f"unknown alert: id={public_id}")
-        try:
-            rule = AlertRule.model_validate(
-                get_rule_values(alert) | body.model_dump(by_alias=False, exclude_none=True)
-            )
-        except ValidationError as error:
-            details = [detail | {"loc": ("body", *detail["loc"])} for detail in error.errors()]
-            raise RequestValidationError(details) from error
+        changes = body.model_dump(by_alias=False, exclude_none=True)
+        rule = validate_request_data(AlertRule, get_rule_values(alert) | changes, "body")
         is_reactivated = alert.state == "fired" and not has_rule(alert, rule)
         state = body.state or ("active" if is_reactivated else alert.state)
         await self._apply_changes(alert, rule, state)

@@ -1,6 +1,6 @@
 """Derives a pair's history from the USD closes of its two assets."""
 
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,17 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kurso.assets.catalogue import BASE_CODE
 from kurso.history.close import ClosesByDate
 from kurso.history.repository import get_closes
-from kurso.history.schemas import HistoryRange
 
 MAX_CARRY_DAYS = 7
-# The longest span of each calendar period, so that a reply covers it on any date.
-DAY_COUNT_BY_RANGE = {"1W": 7, "1M": 31, "3M": 92, "1Y": 366}
-
-
-def get_start_date(history_range: HistoryRange, current_date: date) -> date:
-    if history_range == "All":
-        return date.min
-    return current_date - timedelta(days=DAY_COUNT_BY_RANGE[history_range])
 
 
 def carry_forward(closes: ClosesByDate, sorted_dates: list[date]) -> ClosesByDate:

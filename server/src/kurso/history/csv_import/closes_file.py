@@ -62,7 +62,9 @@ class ClosesFile:
         close_date = self._date_parser.parse_cell(row.date)
         if close_date >= self._current_date:
             raise InvalidRowError(f"date must be a completed UTC day: date={close_date}")
-        usd_per_unit = parse_rate_value(self._close_parser.parse_cell(row.close))
+        # Spreadsheets that group digits with dots do not separate cells with commas.
+        default_format = "decimal_point" if row.delimiter == "," and "." in row.close else None
+        usd_per_unit = parse_rate_value(self._close_parser.parse_cell(row.close, default_format))
         if usd_per_unit is None:
             raise InvalidRowError(f"close must be from 1e-18 to 1e18: close={row.close!r}")
         return Close(asset_code, close_date, usd_per_unit)

@@ -25,12 +25,13 @@ class ColumnParser(Generic[Value]):
         if len(candidates) == 1:
             self._observed_formats.update(candidates)
 
-    def parse_cell(self, text: str) -> Value:
-        """Resolves an ambiguous `text` only if the observed cells all have one format."""
+    def parse_cell(self, text: str, default_format: str | None = None) -> Value:
+        """Reads an ambiguous `text` in the one observed format, or `default_format` if none."""
         candidates = self._parse_candidates(text)
         values = set(candidates.values())
         if len(values) > 1:
-            values = {candidates[format_name] for format_name in self._observed_formats}
+            formats = self._observed_formats or [default_format]
+            values = {value for name, value in candidates.items() if name in formats}
         if len(values) != 1:
             cause = "ambiguous" if candidates else "invalid"
             raise InvalidRowError(f"{cause} {self._name}={text!r}: write it like {self._example}")

@@ -25,6 +25,7 @@ class Header(NamedTuple):
 
 class TextRow(NamedTuple):
     line_number: int
+    delimiter: str
     has_excess_cells: bool
     asset_code: str
     quote: str
@@ -65,7 +66,8 @@ def read_rows(path: Path) -> Iterator[TextRow]:
                 cells = [cell.strip() for cell in raw_cells] + [""] * header.column_count
                 if any(cells):
                     values = (cells[index] for index in header.column_indexes)
-                    yield TextRow(line_number, any(cells[header.column_count :]), *values)
+                    has_excess_cells = any(cells[header.column_count :])
+                    yield TextRow(line_number, header.delimiter, has_excess_cells, *values)
                 line_number = header.line_number + reader.line_num + 1
     except UnicodeDecodeError as error:
         raise InvalidClosesFileError('the file is not UTF-8: save it as "CSV UTF-8"') from error

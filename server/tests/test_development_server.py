@@ -1,0 +1,94 @@
+"""Runs the development API with real Celery worker processes."""
+
+import asyncio
+import os
+import signal
+import sys
+from datetime import UTC, datetime
+from pathlib import Path
+
+import pytest
+
+from dev.app import create_development_app
+from kurso.app import create_app
+from kurso.notifications.jobs import deliver_notifications
+from kurso.notifications.models import OutboxEntry
+from tests.factories import post_alert, put_installation
+from tests.support import get_rows, open_client, wait_until
+
+
+@pytest.fixture
+def app(settings):
+    return create_development_app(settings)
+
+
+def set_feed_rate(http_server, rate):
+    return http_server.set_reply(
+        "/feed", {"date": datetime.now(UTC).isoformat(), "usd": {"mxn": rate}}
+    )
+
+
+@pytest.fixture
+async def worker(database_url, session_factory, http_server, gateway):
+    settings = {
+        "DATABASE_URL": database_url,
+        "RATE_FEED_URLS": set_feed_rate(http_server, 17.9),
+        "PUSH_GATEWAY_URL": gateway.url,
+        "HISTORY_FEED_URLS": "",
+        "BROKER_URL": "",
+    }
+    process = await asyncio.create_subprocess_exec(
+        *(sys.executable, "-m", "dev", "worker"),
+        cwd=Path(__file__).parents[1],
+        env=os.environ | settings,
+        start_new_session=True,
+    )
+    yield process
+    # The process group includes beat.
+    os.killpg(process.pid, signal.SIGKILL)
+    await process.wait()
+
+
+async def cross_alert_target(client, http_server):
+    async def has_rates():
+        return (await client.get("/rates")).is_success
+
+    await wait_until(has_rates)
+    await put_installation(client)
+    alert = await post_alert(client)
+    set_feed_rate(http_server, 18.1)
+    (await client.post("/dev/refresh-rates")).raise_for_status()
+    return alert
+
+
+async def test_crossed_target_reaches_the_gateway(client, worker, http_server, gateway):
+    alert = await cross_alert_target(client, http_server)
+
+    await gateway.wait_for_notifications(1)
+
+    assert [push["data"]["body"]["alertId"] for push in gateway.notifications] == [alert["id"]]
+
+
+async def test_worker_killed_during_delivery_loses_nothing(
+    client, worker, http_server, gateway, session_factory, create_job_context
+):
+    gateway.reply_gate.clear()
+    await cross_alert_target(client, http_server)
+    await gateway.wait_for_notifications(1)
+
+    worker.kill()
+    await worker.wait()
+    gateway.reply_gate.set()
+
+    async def is_delivered_by_retry():
+        await deliver_notifications(create_job_context(push_gateway_url=gateway.url))
+        return await get_rows(session_factory, OutboxEntry.status) == ["delivered"]
+
+    await wait_until(is_delivered_by_retry)
+    interrupted_push, repeated_push = gateway.notifications
+    assert repeated_push == interrupted_push
+
+
+async def test_production_has_no_development_route(settings):
+    async with open_client(create_app(settings)) as client:
+        assert (await client.post("/dev/refresh-rates")).status_code == 404
