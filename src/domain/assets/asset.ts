@@ -1,4 +1,5 @@
 import type { Language } from '../settings/settings';
+import { capitalizeText } from '../text/capitalizeText';
 
 export type AssetKind = 'fiat' | 'crypto';
 export type LocalizedName = Record<Language, string>;
@@ -20,8 +21,7 @@ export const BASE_CODE = 'USD';
 
 /** Returns the name of `asset` with a capital first letter. */
 export function getAssetTitle(asset: Asset, language: Language): string {
-  const name = asset.names[language];
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(asset.names[language]);
 }
 
 /** Describes a stored `code` that the catalogue lacks, so its records still display. */

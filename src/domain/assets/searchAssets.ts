@@ -1,16 +1,9 @@
+import { foldText } from '../currencyWords/words';
 import type { Language } from '../settings/settings';
 import type { Asset } from './asset';
 
 /** Listed before the other assets, in this order. */
 const POPULAR_CODES = 'USD MXN RUB BTC EUR GBP JPY ETH CNY CAD CHF AUD USDT'.split(' ');
-
-/** Lowercases `text` and removes its accents. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 interface SearchEntry {
   asset: Asset;

@@ -10,3 +10,9 @@ export interface RateSnapshot {
   /** When this device downloaded the snapshot. */
   lastRefreshAt: Date;
 }
+
+export interface PublishedRate {
+  assetCode: string;
+  unitsPerUsd: Decimal;
+  publishedAt: Date;
+}
