@@ -1,0 +1,3 @@
+import type { Camera } from './Camera';
+
+export const nativeCamera: Camera = {};

@@ -1,0 +1,3 @@
+import type { Clock } from './Clock';
+
+export const nativeClock: Clock = { getCurrentTime: () => new Date() };

@@ -1,0 +1,3 @@
+import type { DateTimePicker } from './DateTimePicker';
+
+export const nativeDateTimePicker: DateTimePicker = {};

@@ -1,0 +1,3 @@
+import type { FileTransfer } from './FileTransfer';
+
+export const nativeFileTransfer: FileTransfer = {};

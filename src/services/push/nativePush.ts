@@ -1,0 +1,3 @@
+import type { Push } from './Push';
+
+export const nativePush: Push = {};

@@ -1,0 +1,3 @@
+import type { SpeechRecognizer } from './SpeechRecognizer';
+
+export const nativeSpeechRecognizer: SpeechRecognizer = {};

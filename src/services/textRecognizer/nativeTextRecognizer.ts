@@ -1,0 +1,3 @@
+import type { TextRecognizer } from './TextRecognizer';
+
+export const nativeTextRecognizer: TextRecognizer = {};

@@ -1,0 +1,3 @@
+import type { WatchBridge } from './WatchBridge';
+
+export const nativeWatchBridge: WatchBridge = {};

@@ -1,0 +1,53 @@
+import { createStore, type StoreApi } from 'zustand';
+import { type AnalyticsEvent, MAX_EVENTS_PER_REQUEST, postEvents } from '../api/analyticsApi';
+import {
+  deleteAllEvents,
+  deleteEvents,
+  enqueueEvent,
+  loadQueuedEvents,
+} from '../database/analyticsRepository';
+import type { StoreContext } from './StoreContext';
+import type { Stores } from './Stores';
+import { shareInFlight } from './shareInFlight';
+
+interface AnalyticsState {
+  /** Queues an event. Without consent it does nothing. */
+  trackEvent(name: AnalyticsEvent['name']): void;
+  /** Sends the queued events. After a failure they stay queued. */
+  flushEvents(): Promise<void>;
+}
+
+export type AnalyticsStore = StoreApi<AnalyticsState>;
+
+/** Analytics never interrupts the user, so its failures are not reported. */
+function ignoreError(): void {}
+
+export function createAnalyticsStore(
+  { api, database, services }: StoreContext,
+  { settings }: Pick<Stores, 'settings'>,
+): AnalyticsStore {
+  const hasConsent = (): boolean => settings.getState().settings.analyticsConsent === 'granted';
+
+  async function sendQueuedEvents(): Promise<void> {
+    const events = await loadQueuedEvents(database, MAX_EVENTS_PER_REQUEST);
+    if (events.length === 0 || !hasConsent()) return;
+    await postEvents(api, events);
+    await deleteEvents(
+      database,
+      events.map(({ id }) => id),
+    );
+  }
+
+  settings.subscribe(() => {
+    if (!hasConsent()) deleteAllEvents(database).catch(ignoreError);
+  });
+
+  return createStore<AnalyticsState>(() => ({
+    trackEvent(name) {
+      if (!hasConsent()) return;
+      const occurredAt = services.clock.getCurrentTime().toISOString();
+      enqueueEvent(database, { name, occurredAt }).catch(ignoreError);
+    },
+    flushEvents: shareInFlight(() => sendQueuedEvents().catch(ignoreError)),
+  }));
+}

@@ -1,0 +1,25 @@
+import { createStore, type StoreApi } from 'zustand';
+import { deleteInstallation } from '../api/installationApi';
+import type { StoreContext } from './StoreContext';
+import type { Stores } from './Stores';
+
+interface PrivacyState {
+  /** Erases this installation from the server. Rejects, changing nothing, if the request fails. */
+  deleteServerData(): Promise<void>;
+}
+
+export type PrivacyStore = StoreApi<PrivacyState>;
+
+export function createPrivacyStore(
+  { api }: StoreContext,
+  { alerts, settings }: Pick<Stores, 'alerts' | 'settings'>,
+): PrivacyStore {
+  return createStore<PrivacyState>(() => ({
+    async deleteServerData() {
+      await deleteInstallation(api);
+      // The next analytics event would otherwise create the installation again.
+      settings.getState().updateSettings({ analyticsConsent: 'denied' });
+      await alerts.getState().detachFromServer();
+    },
+  }));
+}

@@ -1,0 +1,26 @@
+import { createStore, type StoreApi } from 'zustand';
+import { loadDocument } from '../database/documentRepository';
+import { createDefaultSettings, type Settings } from '../domain/settings/settings';
+import type { StoreContext } from './StoreContext';
+import { persistDocument } from './persistDocument';
+
+const DOCUMENT_KEY = 'settings';
+
+interface SettingsState {
+  settings: Settings;
+  updateSettings(changes: Partial<Settings>): void;
+}
+
+export type SettingsStore = StoreApi<SettingsState>;
+
+export async function createSettingsStore(context: StoreContext): Promise<SettingsStore> {
+  const { languageCode } = context.services.deviceLocale.getPreferences();
+  const storedSettings = await loadDocument<Settings>(context.database, DOCUMENT_KEY);
+
+  const store = createStore<SettingsState>((set) => ({
+    settings: { ...createDefaultSettings(languageCode), ...storedSettings },
+    updateSettings: (changes) => set(({ settings }) => ({ settings: { ...settings, ...changes } })),
+  }));
+  persistDocument(context, store, DOCUMENT_KEY, (state) => state.settings);
+  return store;
+}
