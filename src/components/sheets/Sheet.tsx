@@ -1,0 +1,43 @@
+import { Portal } from '@gorhom/portal';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useRegisterSheet } from './SheetHost';
+import { SheetSurface, type SheetProps } from './SheetSurface';
+
+/**
+ * A bottom sheet that is open while it is mounted and its screen is focused.
+ *
+ * `children` render in a portal, one commit after their owner. Keep the state of a text field in
+ * a component inside the sheet, and mount a second sheet beside this one, not inside it.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const { onClose } = props;
+  const registerSheet = useRegisterSheet();
+
+  useFocusEffect(
+    useCallback(() => {
+      Keyboard.dismiss();
+      return registerSheet();
+    }, [registerSheet]),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    useIsFocused() && (
+      <Portal>
+        <SheetSurface {...props} />
+      </Portal>
+    )
+  );
+}
