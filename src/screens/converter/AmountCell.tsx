@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { AmountText } from '../../components/AmountText';
+import { PremiumBadge } from '../../components/Badge';
+import { IconButton } from '../../components/IconButton';
+import { Skeleton } from '../../components/Skeleton';
+import { Touchable } from '../../components/Touchable';
+import { useStoreActions } from '../../providers/stores';
+import { useTheme } from '../../providers/theme';
+import { useOpenPaywall } from '../../providers/useOpenPaywall';
+import type { ColorName } from '../../theme/colors';
+import type { TextVariant } from '../../theme/typography';
+import { ExpressionText } from './ExpressionText';
+import { RowMenuSheet } from './RowMenuSheet';
+import type { ConverterRow } from './useConversion';
+
+const PLACEHOLDER_LABEL_KEYS = { locked: 'common.premium', loading: 'common.loading' } as const;
+
+export type CellColors = Record<'amount' | 'expression' | 'menuIcon', ColorName>;
+
+interface AmountCellProps {
+  row: ConverterRow;
+  variant: TextVariant;
+  colors: CellColors;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A row's value. A tap makes the row the source; the dots or a long press open its menu. */
+export function AmountCell({ row, variant, colors, style }: AmountCellProps): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const openPaywall = useOpenPaywall();
+  const { selectSource } = useStoreActions('converter');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { code, state, amountText, expressionText } = row;
+  const hasAmount = state === 'source' || state === 'target';
+
+  function handlePress(): void {
+    if (state === 'locked')
+      openPaywall({ kind: 'asset', assetCode: code }, () => selectSource(code));
+    else selectSource(code);
+  }
+
+  return (
+    <View style={[tw`flex-1 flex-row rounded-field`, style]}>
+      <IconButton
+        icon="ellipsis-vertical"
+        iconSize={16}
+        color={colors.menuIcon}
+        label={t('converter.row.options', { code })}
+        style={tw`pr-2`}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <Touchable
+        role="radio"
+        aria-checked={state === 'source'}
+        aria-label={`${hasAmount ? amountText : t(PLACEHOLDER_LABEL_KEYS[state])} ${code}`}
+        accessibilityHint={t('converter.selectSourceHint')}
+        style={tw`flex-1 items-end justify-center py-1 pr-3.5`}
+        onPress={handlePress}
+        onLongPress={() => setIsMenuOpen(true)}
+      >
+        {expressionText !== '' && (
+          <ExpressionText text={expressionText} color={colors.expression} />
+        )}
+        {state === 'locked' && <PremiumBadge />}
+        {state === 'loading' && <Skeleton style={tw`h-5 w-24`} />}
+        {hasAmount && (
+          <AmountText variant={variant} color={colors.amount} align="right" style={tw`w-full`}>
+            {amountText}
+          </AmountText>
+        )}
+      </Touchable>
+      {isMenuOpen && <RowMenuSheet row={row} onClose={() => setIsMenuOpen(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CurrencyCard } from '../../components/CurrencyCard';
+import { IconButton } from '../../components/IconButton';
+import { AssetPickerSheet } from '../../components/assetPicker/AssetPickerSheet';
+import { useStoreActions } from '../../providers/stores';
+import { useTheme } from '../../providers/theme';
+import { AmountCell, type CellColors } from './AmountCell';
+import { CapNotice } from './CapNotice';
+import { useConversion } from './useConversion';
+
+const CELL_COLORS: CellColors = { amount: 'text', expression: 'accent', menuIcon: 'textSecondary' };
+
+export function ClassicFields({ pair }: { pair: [string, string] }): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { replaceRow } = useStoreActions('converter');
+  const { rows, isCapped } = useConversion(pair);
+  const [editedCode, setEditedCode] = useState<string | null>(null);
+
+  return (
+    <>
+      {isCapped && <CapNotice />}
+      <View style={tw`gap-2.5`}>
+        {rows.map((row) => (
+          <View key={row.code} style={tw`flex-row gap-2.5`}>
+            <CurrencyCard code={row.code} onPress={() => setEditedCode(row.code)} />
+            <AmountCell
+              row={row}
+              variant="heading"
+              colors={CELL_COLORS}
+              style={tw.style(
+                'min-h-18 bg-card',
+                row.state === 'source' ? 'border-2 border-brand' : 'border border-border p-px',
+              )}
+            />
+          </View>
+        ))}
+        <IconButton
+          icon="swap-vertical"
+          iconSize={22}
+          color="onSurfaceInverse"
+          background="surfaceInverse"
+          label={t('converter.swap')}
+          style={tw`absolute left-28 top-1/2 -mt-[25px] size-12.5 border-[3px] border-background`}
+          onPress={() => replaceRow(...pair)}
+        />
+      </View>
+      {editedCode !== null && (
+        <AssetPickerSheet
+          selectedCodes={[editedCode]}
+          onSelect={(newCode) => replaceRow(editedCode, newCode)}
+          onClose={() => setEditedCode(null)}
+        />
+      )}
+    </>
+  );
+}

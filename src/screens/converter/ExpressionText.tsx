@@ -1,0 +1,24 @@
+import { type ReactNode, useRef } from 'react';
+import { ScrollView } from 'react-native';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../providers/theme';
+import type { ColorName } from '../../theme/colors';
+
+/** One line that keeps its end, where typing happens, in view. */
+export function ExpressionText({ text, color }: { text: string; color: ColorName }): ReactNode {
+  const { tw } = useTheme();
+  const scrollView = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={tw`max-w-full grow-0`}
+      onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+    >
+      <Text variant="detail" color={color} numberOfLines={1}>
+        {text}
+      </Text>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useTheme } from '../../providers/theme';
+import { AmountCell, type CellColors } from './AmountCell';
+import { CapNotice } from './CapNotice';
+import { RowCurrencyButton } from './RowCurrencyButton';
+import { useConversion } from './useConversion';
+
+const MAX_ROW_HEIGHT = 80;
+const SOURCE_COLORS: CellColors = {
+  amount: 'onDark',
+  expression: 'onDarkAccent',
+  menuIcon: 'onDarkSecondary',
+};
+const TARGET_COLORS: CellColors = {
+  amount: 'onBrand',
+  expression: 'onBrand',
+  menuIcon: 'onCellSecondary',
+};
+
+export function ModernRows({ rowCodes }: { rowCodes: readonly string[] }): ReactNode {
+  const { tw } = useTheme();
+  const fontScale = Math.max(useWindowDimensions().fontScale, 1);
+  const { rows, isCapped } = useConversion(rowCodes);
+  return (
+    <>
+      {isCapped && <CapNotice />}
+      {rows.map((row) => {
+        const isSource = row.state === 'source';
+        return (
+          <View
+            key={row.code}
+            style={[tw`grow flex-row gap-2`, { maxHeight: MAX_ROW_HEIGHT * fontScale }]}
+          >
+            <RowCurrencyButton code={row.code} />
+            <AmountCell
+              row={row}
+              variant={isSource ? 'heading' : 'title'}
+              colors={isSource ? SOURCE_COLORS : TARGET_COLORS}
+              style={isSource ? tw`min-h-16 bg-darkCell` : tw`min-h-13.5 bg-cell`}
+            />
+          </View>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { createConversionFormatter } from '../../domain/converter/conversionFormatter';
+import { canUseAsset } from '../../domain/entitlement/tier';
+import { useFormatter } from '../../providers/formatter';
+import { useAssetLookup, useRatesPerUsd, useTier } from '../../providers/selectors';
+import { useStoreState } from '../../providers/stores';
+
+const ANNOUNCEMENT_DELAY_MS = 1000;
+
+export interface ConverterRow {
+  code: string;
+  state: 'source' | 'target' | 'locked' | 'loading';
+  /** Empty while the row is locked. */
+  amountText: string;
+  /** Empty except in the source row. */
+  expressionText: string;
+}
+
+/** Converts the input for the rows of `rowCodes`. The caller re-renders on every keystroke. */
+export function useConversion(rowCodes: readonly string[]): {
+  rows: ConverterRow[];
+  isCapped: boolean;
+} {
+  const tier = useTier();
+  const getAsset = useAssetLookup();
+  const ratesPerUsd = useRatesPerUsd();
+  const { numberFormat } = useFormatter();
+  const hasSnapshot = useStoreState('rates', (state) => state.snapshot !== null);
+  const { input, sourceCode } = useStoreState('converter', (state) => state.converter);
+
+  const formatConversion = useMemo(() => {
+    const targetCodes = rowCodes.filter((code) => code !== sourceCode && canUseAsset(tier, code));
+    return createConversionFormatter({
+      source: getAsset(sourceCode),
+      targets: targetCodes.map(getAsset),
+      ratesPerUsd,
+      numberFormat,
+    });
+  }, [rowCodes, sourceCode, tier, getAsset, ratesPerUsd, numberFormat]);
+  const { amountTextByCode, expressionText, isCapped } = formatConversion(input);
+
+  function getRowState(code: string): ConverterRow['state'] {
+    if (code === sourceCode) return 'source';
+    if (!canUseAsset(tier, code)) return 'locked';
+    return hasSnapshot ? 'target' : 'loading';
+  }
+
+  const rows = rowCodes.map((code) => ({
+    code,
+    state: getRowState(code),
+    amountText: amountTextByCode[code] ?? '',
+    expressionText: code === sourceCode ? expressionText : '',
+  }));
+  useResultAnnouncement(rows.find((row) => row.state === 'target'));
+  return { rows, isCapped };
+}
+
+/** Reads `row` to screen reader users once typing pauses. */
+function useResultAnnouncement(row: ConverterRow | undefined): void {
+  const announcement = row && `${row.amountText} ${row.code}`;
+  useFocusEffect(
+    useCallback(() => {
+      if (announcement === undefined) return;
+      const timer = setTimeout(
+        () => AccessibilityInfo.announceForAccessibility(announcement),
+        ANNOUNCEMENT_DELAY_MS,
+      );
+      return () => clearTimeout(timer);
+    }, [announcement]),
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { RadioCard } from '../../components/RadioCard';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import {
+  getPricePerMonth,
+  getSavingPercentage,
+  type Plan,
+  type PlanKind,
+} from '../../domain/entitlement/plan';
+import { useFormatter } from '../../providers/formatter';
+import { useTheme } from '../../providers/theme';
+
+interface PlanPickerProps {
+  plans: Plan[];
+  selectedPlan: Plan;
+  onSelect(plan: Plan): void;
+}
+
+export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { formatMoney } = useFormatter();
+  const kinds = [...new Set(plans.map((plan) => plan.kind))];
+
+  function selectKind(kind: PlanKind): void {
+    onSelect(plans.find((plan) => plan.kind === kind) ?? selectedPlan);
+  }
+
+  function describePlan(plan: Plan): string {
+    if (plan.period !== 'yearly') return t(`premium.descriptions.${plan.period}`);
+    return t('premium.descriptions.yearly', {
+      price: formatMoney(getPricePerMonth(plan), plan.currencyCode),
+    });
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('premium.kindLabel')}
+        options={kinds.map((value) => ({ value, label: t(`premium.kinds.${value}`) }))}
+        value={selectedPlan.kind}
+        onChange={selectKind}
+      />
+      {plans
+        .filter((plan) => plan.kind === selectedPlan.kind)
+        .map((plan) => {
+          const percentage = getSavingPercentage(plan, plans);
+          return (
+            <RadioCard
+              key={plan.id}
+              title={t(`premium.periods.${plan.period}`)}
+              description={describePlan(plan)}
+              badge={percentage !== null && <Badge title={t('premium.saving', { percentage })} />}
+              accessory={<Text variant="bodyStrong">{plan.displayPrice}</Text>}
+              isSelected={plan.id === selectedPlan.id}
+              onPress={() => onSelect(plan)}
+            />
+          );
+        })}
+      {selectedPlan.kind === 'family' && (
+        <Text variant="detail" style={tw`text-center`}>
+          {t('premium.familyNote')}
+        </Text>
+      )}
+    </>
+  );
+}
