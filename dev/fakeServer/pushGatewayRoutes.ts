@@ -1,0 +1,5 @@
+import type { Routes } from './Route';
+
+export function createPushGatewayRoutes(): Routes {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Camera } from '../../src/services/camera/Camera';
+
+export function createFakeCamera(): Camera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeechRecognizer } from '../../src/services/speechRecognizer/SpeechRecognizer';
+
+export function createFakeSpeechRecognizer(): SpeechRecognizer {
+  return {};
+}

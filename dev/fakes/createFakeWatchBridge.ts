@@ -1,0 +1,5 @@
+import type { WatchBridge } from '../../src/services/watchBridge/WatchBridge';
+
+export function createFakeWatchBridge(): WatchBridge {
+  return {};
+}
