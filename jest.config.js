@@ -1,3 +1,6 @@
+// Expected local dates and times are the same on every machine.
+process.env.TZ = 'UTC';
+
 const ESM_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

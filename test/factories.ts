@@ -40,3 +40,11 @@ export function createRatesReply({ rates = {}, publishedAt = CURRENT_TIME } = {}
     source: 'backend',
   };
 }
+
+/** The `controls` of a device whose store account has an active subscription. */
+export const PREMIUM_CONTROLS = { billing: { subscription: 'active' } };
+/** The `controls` that end that subscription and make the app notice. */
+export const LAPSE_CONTROLS = {
+  billing: { subscription: 'expired' },
+  appLifecycle: { isForeground: true },
+};

@@ -1,0 +1,27 @@
+import { basename } from 'node:path';
+import { test as baseTest, expect } from '@playwright/test';
+import { createI18n } from '../../src/locales/createI18n';
+import { AppDriver } from './AppDriver';
+import { captureVariants } from './captureVariants';
+
+export { expect };
+
+export const test = baseTest.extend({
+  t: ({ locale }, provide) => provide(createI18n(locale.slice(0, 2)).t),
+
+  /** Also fails the test if the page throws an uncaught error. */
+  app: async ({ page, t }, provide) => {
+    const uncaughtErrors = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
+    await provide(new AppDriver(page, t));
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  /** Saves the current screen in every size and colour scheme, and checks its accessibility. */
+  captureScreen: ({ page }, provide, testInfo) => {
+    const feature = basename(testInfo.file, '.screenshots.ts');
+    return provide((name) =>
+      captureVariants(page, { feature, language: testInfo.project.name, name }),
+    );
+  },
+});
