@@ -1,0 +1,43 @@
+import { BASE_CODE } from '../assets/asset';
+import type { CloseDates, CloseRange } from '../portfolio/requiredCloses';
+import { addCalendarDays, type CalendarDate, getUtcDate } from '../time/calendarDate';
+
+export interface CloseRequest {
+  ranges?: readonly CloseRange[];
+  dates?: readonly CloseDates[];
+}
+
+/** `offline` and `failed` mean that the cache may lack some of the requested closes. */
+export type HistoryStatus = 'loading' | 'ready' | 'offline' | 'failed';
+
+/** Both dates are inclusive. */
+export interface CloseInterval {
+  assetCode: string;
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+/** Returns one interval per asset of `request`, limited to the UTC days that have closed. */
+export function getCloseIntervals(
+  { ranges = [], dates = [] }: CloseRequest,
+  currentTime: Date,
+): CloseInterval[] {
+  const lastClosedDate = addCalendarDays(getUtcDate(currentTime), -1);
+  const intervals = new Map<string, CloseInterval>();
+
+  function includeDate(assetCode: string, requestedDate: CalendarDate): void {
+    const date = requestedDate < lastClosedDate ? requestedDate : lastClosedDate;
+    const interval = intervals.get(assetCode);
+    if (!interval) intervals.set(assetCode, { assetCode, startDate: date, endDate: date });
+    else if (date < interval.startDate) interval.startDate = date;
+    else if (date > interval.endDate) interval.endDate = date;
+  }
+
+  for (const { assetCode, startDate } of ranges) {
+    includeDate(assetCode, startDate);
+    includeDate(assetCode, lastClosedDate);
+  }
+  for (const item of dates) item.dates.forEach((date) => includeDate(item.assetCode, date));
+  intervals.delete(BASE_CODE);
+  return [...intervals.values()];
+}
