@@ -13,6 +13,13 @@ export const MAX_IMPORT_ROW_COUNT = 50_000;
 
 export type FileFormat = 'csv' | 'json';
 
+export interface ExportFile {
+  name: string;
+  format: FileFormat;
+  /** To be written as UTF-8. */
+  text: string;
+}
+
 export interface ParseOptions {
   /** Every code of the catalogue, locked or not. */
   assetCodes: ReadonlySet<string>;
