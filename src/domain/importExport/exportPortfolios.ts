@@ -8,8 +8,9 @@ import type { FileFormat, ImportField } from './importTypes';
 /** Without it, Excel reads UTF-8 in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-interface PortfolioWithPurchases extends Portfolio {
-  purchases: Purchase[];
+export interface PortfolioWithPurchases extends Portfolio {
+  /** In entry order. */
+  purchases: readonly Purchase[];
 }
 
 /**

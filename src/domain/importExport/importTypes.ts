@@ -81,6 +81,8 @@ export interface ParsedRows {
 }
 
 export interface ParsedFile extends ParsedRows {
+  /** Absent if `fileError` is set. */
+  format?: FileFormat;
   /** In file order. Two entries may name the same portfolio. */
   portfolios: FilePortfolio[];
   /** The CSV headers that name no field. */
@@ -91,4 +93,9 @@ export interface ParsedFile extends ParsedRows {
 
 export function createFailedFile(fileError: FileError): ParsedFile {
   return { validRows: [], rejectedRows: [], portfolios: [], ignoredColumnNames: [], fileError };
+}
+
+/** An empty portfolio counts as one row, so `MAX_IMPORT_ROW_COUNT` bounds portfolios too. */
+export function countRows(portfolios: readonly { purchases: readonly unknown[] }[]): number {
+  return portfolios.reduce((sum, { purchases }) => sum + (purchases.length || 1), 0);
 }

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { getPortfolioNameError, normalizePortfolioName } from '../portfolio/portfolioName';
 import { findColumnIndexes, getHeaderKey, IMPORT_FIELDS } from './columns';
 import {
+  countRows,
   createFailedFile,
   type FilePortfolio,
   MAX_IMPORT_ROW_COUNT,
@@ -42,12 +43,12 @@ export function parsePortfoliosJson(text: string, options: ParseOptions): Parsed
     entries.push(entry);
   }
 
-  // An empty portfolio counts as one row, so the limit bounds portfolios too.
-  const rowCount = entries.reduce((sum, { purchases }) => sum + (purchases.length || 1), 0);
+  const rowCount = countRows(entries);
   if (rowCount > MAX_IMPORT_ROW_COUNT) return createFailedFile({ cause: 'tooManyRows' });
   if (rowCount === 0) return createFailedFile({ cause: 'empty' });
 
   return {
+    format: 'json',
     ...parseRows(createTable(entries), options),
     portfolios: entries.map((entry) => entry.portfolio),
     ignoredColumnNames: [],

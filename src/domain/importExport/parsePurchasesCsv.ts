@@ -55,6 +55,7 @@ export function parsePurchasesCsv(text: string, options: ParseOptions): ParsedFi
   const { validRows, rejectedRows } = parseRows(table, options);
   const portfolioNames = new Set(validRows.map((row) => row.portfolioName));
   return {
+    format: 'csv',
     validRows,
     rejectedRows,
     portfolios: [...portfolioNames].map((name) => ({ name, isEmpty: false })),

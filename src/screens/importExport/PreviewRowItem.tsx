@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountText } from '../../components/AmountText';
+import { AssetIcon } from '../../components/AssetIcon';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import type { FileFormat, ImportRow, RejectedRow } from '../../domain/importExport/importTypes';
+import { useFormatter } from '../../providers/formatter';
+import { useTheme } from '../../providers/theme';
+import { describeRejectedRow } from './errorText';
+import type { PreviewRow } from './rowGroups';
+
+export function PreviewRowItem({
+  row,
+  format,
+}: {
+  row: PreviewRow;
+  format: FileFormat;
+}): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View accessible style={tw`flex-row items-center gap-3 py-2.5`}>
+      {'cause' in row ? (
+        <RejectedRowContent row={row} format={format} />
+      ) : (
+        <ValidRowContent row={row} />
+      )}
+    </View>
+  );
+}
+
+export function RowDivider(): ReactNode {
+  const { tw } = useTheme();
+  return <View style={tw`h-px bg-border`} />;
+}
+
+function RejectedRowContent({ row, format }: { row: RejectedRow; format: FileFormat }): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { title, message } = describeRejectedRow(row, format, t, useFormatter());
+  return (
+    <>
+      <View style={tw`w-7 items-center`}>
+        <Icon name="alert-circle" color="loss" />
+      </View>
+      <View style={tw`flex-1`}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="detail" color="textSecondary">
+          {message}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function ValidRowContent({ row }: { row: ImportRow }): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { formatDate, formatQuantity, formatUnitPrice } = useFormatter();
+  const price = formatUnitPrice(row.unitPrice, row.priceCurrency);
+  return (
+    <>
+      <AssetIcon code={row.assetCode} size={28} />
+      <View style={tw`flex-1`}>
+        <View style={tw`flex-row items-center gap-2`}>
+          <AmountText variant="bodyStrong" style={tw`flex-1`}>
+            {`${formatQuantity(row.quantity)} ${row.assetCode}`}
+          </AmountText>
+          <AmountText variant="detail" color="textSecondary" align="right" style={tw`w-2/5`}>
+            {t('importExport.preview.unitPrice', { price })}
+          </AmountText>
+        </View>
+        <Text variant="detail" color="textSecondary">
+          {`${formatDate(row.date)} · ${row.portfolioName}`}
+        </Text>
+      </View>
+    </>
+  );
+}

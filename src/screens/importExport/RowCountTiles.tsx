@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { AmountText } from '../../components/AmountText';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTheme } from '../../providers/theme';
+import type { ColorName } from '../../theme/colors';
+import { ROW_GROUP_NAMES, type RowGroup, type RowGroupName } from './rowGroups';
+
+/** Multiplied by the font scale, so that large text wraps the tiles instead of their words. */
+const MIN_TILE_WIDTH = 88;
+const COUNT_COLORS: Record<RowGroupName, ColorName> = {
+  ready: 'gain',
+  alreadySaved: 'text',
+  rejected: 'loss',
+};
+
+interface RowCountTilesProps {
+  groups: Record<RowGroupName, RowGroup>;
+  onSelect(name: RowGroupName): void;
+}
+
+export function RowCountTiles({ groups, onSelect }: RowCountTilesProps): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={tw`flex-row flex-wrap gap-2.5`}>
+      {ROW_GROUP_NAMES.map((name) => {
+        const { rowCount } = groups[name];
+        const label = t(`importExport.preview.groups.${name}`);
+        return (
+          <Touchable
+            key={name}
+            aria-label={`${label}: ${rowCount}`}
+            disabled={rowCount === 0}
+            style={[tw`grow rounded-card bg-surfaceMuted py-2.5 pl-2.5 pr-1`, { flexBasis }]}
+            onPress={() => onSelect(name)}
+          >
+            <AmountText variant="heading" color={rowCount > 0 ? COUNT_COLORS[name] : 'text'}>
+              {String(rowCount)}
+            </AmountText>
+            <Text variant="detail" color={rowCount > 0 ? 'textSecondary' : 'text'}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
