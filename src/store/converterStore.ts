@@ -16,9 +16,10 @@ interface ConverterStoreState {
   pressKey(key: KeypadKey): boolean;
   /** Makes `code` the source, adding its row if necessary, and enters `amount`. */
   enterAmount(amount: Decimal, code: string): void;
-  selectSource(code: string): void;
+  /** Carries the value at `ratesPerUsd`, which defaults to the snapshot's rates. */
+  selectSource(code: string, ratesPerUsd?: RatesPerUsd): void;
   addRow(code: string): void;
-  removeRow(code: string): void;
+  removeRow(code: string, ratesPerUsd?: RatesPerUsd): void;
   moveRow(code: string, targetIndex: number): void;
   replaceRow(oldCode: string, newCode: string): void;
 }
@@ -56,9 +57,11 @@ export async function createConverterStore(
         sourceCode: code,
         input: createTypedInput(amount),
       })),
-    selectSource: (code) => updateConverter((state) => rows.selectSource(state, code, getRates())),
+    selectSource: (code, ratesPerUsd = getRates()) =>
+      updateConverter((state) => rows.selectSource(state, code, ratesPerUsd)),
     addRow: (code) => updateConverter((state) => rows.addRow(state, code)),
-    removeRow: (code) => updateConverter((state) => rows.removeRow(state, code, getRates())),
+    removeRow: (code, ratesPerUsd = getRates()) =>
+      updateConverter((state) => rows.removeRow(state, code, ratesPerUsd)),
     moveRow: (code, index) => updateConverter((state) => rows.moveRow(state, code, index)),
     replaceRow: (oldCode, newCode) =>
       updateConverter((state) => rows.replaceRow(state, oldCode, newCode)),

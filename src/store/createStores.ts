@@ -25,7 +25,7 @@ export async function createStores(context: StoreContext): Promise<Stores> {
   const alerts = await createAlertStore(context, core);
   const scan = await createScanStore(context, core);
   const watch = await createWatchStore(context, core);
-  const costTools = await createCostToolsStore(context, { ...core, history });
+  const costTools = await createCostToolsStore(context);
   const privacy = createPrivacyStore(context, { ...core, alerts });
   return { ...core, history, portfolios, importExport, alerts, scan, watch, costTools, privacy };
 }
