@@ -16,7 +16,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
         tw`min-h-touch min-w-touch`,
         style,
         pressed && tw`opacity-60`,
-        props.disabled && tw`opacity-50`,
+        props.disabled && !props['aria-busy'] && tw`opacity-50`,
       ]}
       {...props}
     />
