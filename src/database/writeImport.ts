@@ -8,6 +8,7 @@ import { insertPurchases } from './purchaseRepository';
 import type { AppDatabase } from './schema';
 
 export const IMPORT_BATCH_SIZE = 1000;
+const ROW_NUMBER_DIGIT_COUNT = 6;
 
 export interface ImportWrite {
   changes: readonly PortfolioChange[];
@@ -54,7 +55,7 @@ export function writeImport(database: AppDatabase, write: ImportWrite): Promise<
       for (let startIndex = 0; startIndex < insertedRows.length; startIndex += IMPORT_BATCH_SIZE) {
         const purchases = insertedRows
           .slice(startIndex, startIndex + IMPORT_BATCH_SIZE)
-          .map((row) => createPurchase(row, createUuid(), portfolioId));
+          .map((row) => createPurchase(row, importId, portfolioId));
         await insertPurchases(transaction, purchases);
         advanceProgress(purchases.length);
       }
@@ -78,7 +79,10 @@ async function ensurePortfolio(
   return id;
 }
 
-function createPurchase(row: ImportRow, id: string, portfolioId: string): Purchase {
+function createPurchase(row: ImportRow, importId: string, portfolioId: string): Purchase {
+  // Sequential UUIDs append to the id index. With random ones, each batch rewrites most of it.
+  const idSuffix = String(row.rowNumber).padStart(ROW_NUMBER_DIGIT_COUNT, '0');
+  const id = importId.slice(0, -ROW_NUMBER_DIGIT_COUNT) + idSuffix;
   const { assetCode, quantity, unitPrice, priceCurrency, date, note, fee } = row;
   return { id, portfolioId, assetCode, quantity, unitPrice, priceCurrency, date, note, fee };
 }
