@@ -42,3 +42,8 @@ export function createPortfolioSql(portfolios) {
     })
     .join('');
 }
+
+/** Makes every later insert of a purchase fail, as on a full disk. */
+export const FAIL_PURCHASE_INSERTS_SQL = `
+  CREATE TRIGGER failPurchaseInserts BEFORE INSERT ON purchases
+  BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END;`;

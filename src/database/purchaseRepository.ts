@@ -1,11 +1,11 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { Decimal } from '../domain/money/decimal';
 import type { Purchase } from '../domain/portfolio/purchase';
 import { incrementRevision, type PurchaseRow } from './portfolioRepository';
 import type { AppDatabase } from './schema';
 
 const INSERT_BATCH_SIZE = 2000;
-const COLUMN_NAMES = [
+export const PURCHASE_COLUMN_NAMES = [
   'id',
   'portfolioId',
   'assetCode',
@@ -24,7 +24,7 @@ export async function loadPurchases(
 ): Promise<Purchase[]> {
   const rows = await database
     .selectFrom('purchases')
-    .select(COLUMN_NAMES)
+    .select(PURCHASE_COLUMN_NAMES)
     .where('portfolioId', '=', portfolioId)
     .orderBy('entryOrder')
     .execute();
@@ -36,13 +36,15 @@ export async function insertPurchases(
   transaction: AppDatabase,
   purchases: readonly Purchase[],
 ): Promise<void> {
-  const columnValues = sql.join(COLUMN_NAMES.map((name) => sql`value ->> ${sql.lit(name)}`));
+  const columnValues = sql.join(
+    PURCHASE_COLUMN_NAMES.map((name) => sql`value ->> ${sql.lit(name)}`),
+  );
   for (let start = 0; start < purchases.length; start += INSERT_BATCH_SIZE) {
     // One JSON parameter per batch avoids compiling and binding one parameter per cell.
     const rows = purchases.slice(start, start + INSERT_BATCH_SIZE).map(serializePurchase);
     await transaction
       .insertInto('purchases')
-      .columns(COLUMN_NAMES)
+      .columns(PURCHASE_COLUMN_NAMES)
       .expression(sql`SELECT ${columnValues} FROM json_each(${JSON.stringify(rows)}) ORDER BY key`)
       .execute();
   }
@@ -70,9 +72,14 @@ export async function deletePurchases(
   await transaction
     .deleteFrom('purchases')
     .where('portfolioId', '=', portfolioId)
-    .where('id', 'in', sql<string>`(SELECT value FROM json_each(${JSON.stringify(purchaseIds)}))`)
+    .where('id', 'in', selectJsonValues(purchaseIds))
     .execute();
   await incrementRevision(transaction, portfolioId);
+}
+
+/** Returns a subquery of `values`, whose count is not bound by SQLite's parameter limit. */
+export function selectJsonValues(values: readonly string[]): RawBuilder<string> {
+  return sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
 function serializePurchase(purchase: Purchase): PurchaseRow {

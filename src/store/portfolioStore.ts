@@ -4,6 +4,7 @@ import type { PortfolioFields, StoredPortfolio } from '../database/portfolioRepo
 import * as purchaseRepository from '../database/purchaseRepository';
 import type { AppDatabase } from '../database/schema';
 import { findOversell, type Oversell } from '../domain/portfolio/findOversell';
+import { buildLedgers, type Ledger } from '../domain/portfolio/ledger';
 import type { Purchase } from '../domain/portfolio/purchase';
 import type { StoreContext } from './StoreContext';
 import type { Stores } from './Stores';
@@ -12,6 +13,8 @@ import { createSerialQueue } from './createSerialQueue';
 export interface LoadedPortfolio extends Omit<StoredPortfolio, 'sortOrder'> {
   /** In entry order. */
   purchases: readonly Purchase[];
+  /** One per asset, locked or not. */
+  ledgers: readonly Ledger[];
 }
 
 /** Each write is one transaction. It rejects, changing nothing, if the database fails. */
@@ -34,6 +37,14 @@ interface PortfolioState {
 
 export type PortfolioStore = StoreApi<PortfolioState>;
 
+async function readPortfolio(
+  transaction: AppDatabase,
+  stored: StoredPortfolio,
+): Promise<LoadedPortfolio> {
+  const purchases = await purchaseRepository.loadPurchases(transaction, stored.id);
+  return { ...stored, purchases, ledgers: buildLedgers(purchases) };
+}
+
 export async function createPortfolioStore(
   { database, services }: StoreContext,
   _stores: Pick<Stores, 'analytics'>,
@@ -46,12 +57,7 @@ export async function createPortfolioStore(
       const unchanged = store
         .getState()
         .portfolios?.find(({ id, revision }) => id === stored.id && revision === stored.revision);
-      portfolios.push(
-        unchanged ?? {
-          ...stored,
-          purchases: await purchaseRepository.loadPurchases(transaction, stored.id),
-        },
-      );
+      portfolios.push(unchanged ?? (await readPortfolio(transaction, stored)));
     }
     return portfolios;
   }

@@ -21,5 +21,6 @@ export const PORTFOLIOS_MIGRATION = `
     note TEXT
   ) STRICT;
 
+  CREATE INDEX portfoliosBySortOrder ON portfolios (sortOrder);
   CREATE INDEX purchasesByPortfolio ON purchases (portfolioId);
 `;

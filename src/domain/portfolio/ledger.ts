@@ -7,6 +7,10 @@ import type { Purchase } from './purchase';
 /** The fields of a purchase that determine the quantity held. */
 export type Trade = Pick<Purchase, 'assetCode' | 'quantity' | 'date'>;
 
+export const TRADE_SIDES = ['buy', 'sell'] as const;
+
+export type TradeSide = (typeof TRADE_SIDES)[number];
+
 export interface LedgerEntry<Item extends Trade = Purchase> {
   record: Item;
   date: CalendarDate;
@@ -43,6 +47,24 @@ export function buildLedgers<Item extends Trade>(records: readonly Item[]): Ledg
 
 export function isSale(record: Trade): boolean {
   return record.quantity.isNegative();
+}
+
+export function getTradeSide(record: Trade): TradeSide {
+  return isSale(record) ? 'sell' : 'buy';
+}
+
+/** False for an asset that is sold in full. */
+export function isHeld(ledger: Ledger): boolean {
+  return !ledger.quantity.isZero();
+}
+
+export function hasSales(ledger: Ledger): boolean {
+  return ledger.entries.some((entry) => isSale(entry.record));
+}
+
+/** Returns each code once, even if `ledgers` belong to several portfolios. */
+export function getHeldAssetCodes(ledgers: readonly Ledger[]): string[] {
+  return [...new Set(ledgers.filter(isHeld).map((ledger) => ledger.assetCode))];
 }
 
 /** Returns the quantity held at the end of `date`. */

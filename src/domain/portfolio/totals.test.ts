@@ -1,27 +1,27 @@
 import { Decimal } from '../money/decimal';
-import { createContext, createLedgers, createPurchase } from './__fixtures__/factories';
+import { createContext, createLedgers } from './__fixtures__/factories';
 import { calculateLedgerHoldings } from './calculateHoldings';
-import { buildTierLedgers, calculateTotalProfit, calculateTotalValue } from './totals';
+import { calculateTotalProfit, calculateTotalValue, partitionLedgers } from './totals';
 
 const context = createContext({ rates: { BTC: 0.008, EUR: 0.5 } });
 const bitcoinBuy = { quantity: 2 };
 const euroBuy = { assetCode: 'EUR', quantity: 50, unitPrice: 1 };
 const unpricedBuy = { assetCode: 'RUB', quantity: 10 };
 
-describe('buildTierLedgers', () => {
-  const purchases = [bitcoinBuy, euroBuy].map(createPurchase);
+describe('partitionLedgers', () => {
+  const allLedgers = createLedgers([bitcoinBuy, euroBuy]);
 
   it.each([
     ['premium', '350'],
     ['free', '250'],
   ])('on the %s tier gives a total of %s', (tier, expected) => {
-    const { ledgers } = buildTierLedgers(purchases, tier);
+    const { ledgers } = partitionLedgers(allLedgers, tier);
 
     expect(calculateTotalValue(ledgers, context).value.toString()).toBe(expected);
   });
 
   it('keeps the quantity of a locked asset', () => {
-    expect(buildTierLedgers(purchases, 'free').lockedLedgers).toMatchObject([
+    expect(partitionLedgers(allLedgers, 'free').lockedLedgers).toMatchObject([
       { assetCode: 'EUR', quantity: new Decimal(50) },
     ]);
   });

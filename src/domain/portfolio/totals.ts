@@ -3,8 +3,7 @@ import { calculateChange, type Change } from '../history/change';
 import type { Decimal } from '../money/decimal';
 import { sumAmounts } from './amounts';
 import type { Holding } from './calculateHoldings';
-import { buildLedgers, type Ledger } from './ledger';
-import type { Purchase } from './purchase';
+import { isHeld, type Ledger } from './ledger';
 import { getMarketValue, type ValuationContext } from './valuation';
 
 export interface TierLedgers {
@@ -27,9 +26,7 @@ export interface TotalProfit {
   realized: Decimal | null;
 }
 
-/** `purchases` belong to one portfolio and are in entry order. */
-export function buildTierLedgers(purchases: readonly Purchase[], tier: Tier): TierLedgers {
-  const allLedgers = buildLedgers(purchases);
+export function partitionLedgers(allLedgers: readonly Ledger[], tier: Tier): TierLedgers {
   return {
     ledgers: allLedgers.filter(({ assetCode }) => canUseAsset(tier, assetCode)),
     lockedLedgers: allLedgers.filter(({ assetCode }) => !canUseAsset(tier, assetCode)),
@@ -43,7 +40,7 @@ export function calculateTotalValue(
 ): TotalValue {
   const values: Decimal[] = [];
   const unpricedAssetCodes = new Set<string>();
-  for (const ledger of ledgers.filter(({ quantity }) => !quantity.isZero())) {
+  for (const ledger of ledgers.filter(isHeld)) {
     const value = getMarketValue(ledger, context.currentDate, context);
     if (value) values.push(value);
     else unpricedAssetCodes.add(ledger.assetCode);
