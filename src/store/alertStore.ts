@@ -1,20 +1,114 @@
 import { createStore, type StoreApi } from 'zustand';
+import { type Alert, MAX_ALERT_COUNT, type PushError } from '../domain/alerts/alert';
+import type { AlertRule } from '../domain/alerts/alertRule';
+import { activateAlert, createAlert, detachAlert, pauseAlert } from '../domain/alerts/localChanges';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import type { AlertNotification } from '../services/push/Push';
 import type { StoreContext } from './StoreContext';
-import type { CoreStores } from './Stores';
+import type { Stores } from './Stores';
+import { loadAlertCollection } from './alerts/alertCollection';
+import { type AlertSync, createAlertSync } from './alerts/alertSync';
+import { createPushRegistration } from './alerts/pushRegistration';
+import { startAlertListeners } from './alerts/startAlertListeners';
 
-interface AlertState {
-  syncAlerts(): Promise<void>;
+/** An action that changes an alert resolves once the device has stored it, and starts a sync. */
+interface AlertState extends Pick<AlertSync, 'syncAlerts' | 'runBetweenSyncs'> {
+  /** Newest first. */
+  alerts: Alert[];
+  /** The firings to announce in the app. Each appears once, however often it is delivered. */
+  notifications: AlertNotification[];
+  /** Creates an alert, or replaces the rule of `id`, and activates it. Resolves to its id. */
+  saveAlert(rule: AlertRule, id?: string): Promise<string>;
+  resumeAlert(id: string): Promise<void>;
+  pauseAlert(id: string): Promise<void>;
+  deleteAlert(id: string): Promise<void>;
+  /** Pauses the alerts and empties the sync queue, after the server has erased the installation. */
   detachFromServer(): Promise<void>;
+  clearNotifications(): void;
+  startListeners(): Unsubscribe;
 }
 
 export type AlertStore = StoreApi<AlertState>;
 
+function listVisibleAlerts(alerts: Alert[]): Alert[] {
+  return alerts.filter(({ pendingChange }) => pendingChange !== 'delete').reverse();
+}
+
 export async function createAlertStore(
-  _context: StoreContext,
-  _stores: CoreStores,
+  context: StoreContext,
+  stores: Pick<Stores, 'analytics' | 'device' | 'entitlement' | 'settings'>,
 ): Promise<AlertStore> {
-  return createStore<AlertState>(() => ({
-    syncAlerts: async () => {},
-    detachFromServer: async () => {},
+  const { idGenerator, push } = context.services;
+  const { analytics, entitlement } = stores;
+  const collection = await loadAlertCollection(context.database, (alerts) =>
+    store.setState({ alerts: listVisibleAlerts(alerts) }),
+  );
+  const registration = createPushRegistration(context, stores);
+  const sync = createAlertSync(context, { collection, entitlement, registration });
+  const announcedEventIds = new Set<string>();
+
+  function addNotification(notification: AlertNotification): void {
+    if (announcedEventIds.has(notification.eventId)) return;
+    announcedEventIds.add(notification.eventId);
+    store.setState(({ notifications }) => ({ notifications: [...notifications, notification] }));
+  }
+
+  async function requestPush(): Promise<PushError | null> {
+    return registration.findPushError(await push.requestPermission());
+  }
+
+  async function addAlert(alert: Alert): Promise<void> {
+    await collection.updateAlerts((alerts) => {
+      if (listVisibleAlerts(alerts).length >= MAX_ALERT_COUNT) {
+        throw new Error(`alert limit is reached: limit=${MAX_ALERT_COUNT}`);
+      }
+      return [...alerts, alert];
+    });
+    void sync.syncAlerts();
+  }
+
+  async function changeAlert(id: string, transform: (alert: Alert) => Alert): Promise<void> {
+    await collection.updateAlert(id, (alert) =>
+      alert.pendingChange === 'delete' ? alert : transform(alert),
+    );
+    void sync.syncAlerts();
+  }
+
+  const store: AlertStore = createStore<AlertState>((set) => ({
+    alerts: listVisibleAlerts(collection.getAlerts()),
+    notifications: [],
+    syncAlerts: sync.syncAlerts,
+    runBetweenSyncs: sync.runBetweenSyncs,
+
+    async saveAlert(rule, existingId) {
+      const pushError = await requestPush();
+      const id = existingId ?? idGenerator.createUuid();
+      if (existingId)
+        await changeAlert(id, (alert) => activateAlert({ ...alert, rule }, pushError));
+      else await addAlert(activateAlert(createAlert(id, rule), pushError));
+      analytics.getState().trackEvent('alert_saved');
+      return id;
+    },
+    async resumeAlert(id) {
+      const pushError = await requestPush();
+      await changeAlert(id, (alert) => activateAlert(alert, pushError));
+    },
+    pauseAlert: (id) => changeAlert(id, pauseAlert),
+    deleteAlert: (id) => changeAlert(id, (alert) => ({ ...alert, pendingChange: 'delete' })),
+    detachFromServer: () =>
+      collection.updateAlerts((alerts) =>
+        alerts.filter(({ pendingChange }) => pendingChange !== 'delete').map(detachAlert),
+      ),
+    clearNotifications: () => set({ notifications: [] }),
+    startListeners: () =>
+      startAlertListeners(context, {
+        ...stores,
+        alerts: store,
+        collection,
+        registration,
+        sync,
+        onNotification: addNotification,
+      }),
   }));
+  return store;
 }

@@ -1,0 +1,54 @@
+import { type Installation, putInstallation } from '../../api/installationApi';
+import type { PushError } from '../../domain/alerts/alert';
+import type { PushPermission, PushToken } from '../../services/push/Push';
+import type { StoreContext } from '../StoreContext';
+import type { Stores } from '../Stores';
+
+/** What the server needs to notify this device: its token, language and time zone. */
+export interface PushRegistration {
+  /** Obtains the token if `permission` allows it, and returns what prevents notifications. */
+  findPushError(permission: PushPermission): Promise<PushError | null>;
+  /** Returns false if `token` is already known. */
+  renewToken(token: PushToken): boolean;
+  isOutdated(): boolean;
+  sendRegistration(): Promise<void>;
+}
+
+export function createPushRegistration(
+  { api, services }: StoreContext,
+  { device, settings }: Pick<Stores, 'device' | 'settings'>,
+): PushRegistration {
+  let pushToken: PushToken | null = null;
+  // Not persisted, so each launch restores a token that the server has discarded.
+  let sentJson: string | null = null;
+
+  function getInstallation(): Installation {
+    return {
+      language: settings.getState().settings.language,
+      timeZone: device.getState().localePreferences.timeZone,
+      // Null would remove the token that the server has from an earlier launch.
+      push: pushToken ?? undefined,
+    };
+  }
+
+  return {
+    async findPushError(permission) {
+      if (permission !== 'granted') return 'permissionDenied';
+      // A first token needs the network, so the check is left to the next sync.
+      if (!(await services.networkMonitor.isOnline())) return null;
+      pushToken ??= await services.push.getToken();
+      return pushToken ? null : 'pushUnavailable';
+    },
+    renewToken(token) {
+      const isNew = token.token !== pushToken?.token;
+      pushToken = token;
+      return isNew;
+    },
+    isOutdated: () => JSON.stringify(getInstallation()) !== sentJson,
+    async sendRegistration() {
+      const installation = getInstallation();
+      await putInstallation(api, installation);
+      sentJson = JSON.stringify(installation);
+    },
+  };
+}
