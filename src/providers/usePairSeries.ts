@@ -17,7 +17,8 @@ export function usePairSeries(
 ): PairSeriesQuery {
   const startDate = getRangeStartDate(range, useCurrentDate());
   const { market, status, retry } = useCloses({
-    ranges: [baseCode, quoteCode].map((assetCode) => ({ assetCode, startDate })),
+    // Sorted, so that the inverse pair makes the same request.
+    ranges: [baseCode, quoteCode].sort().map((assetCode) => ({ assetCode, startDate })),
   });
   const series = useMemo(
     () => market && calculatePairSeries(baseCode, quoteCode, range, market),

@@ -3,7 +3,6 @@ import { loadDocument } from '../database/documentRepository';
 import type { CardFee } from '../domain/costTools/cardFee';
 import type { CalendarDate } from '../domain/time/calendarDate';
 import type { StoreContext } from './StoreContext';
-import type { CoreStores, Stores } from './Stores';
 import { persistDocument } from './persistDocument';
 
 const DOCUMENT_KEY = 'cardFee';
@@ -19,10 +18,7 @@ interface CostToolsState {
 
 export type CostToolsStore = StoreApi<CostToolsState>;
 
-export async function createCostToolsStore(
-  context: StoreContext,
-  _stores?: CoreStores & Pick<Stores, 'history'>,
-): Promise<CostToolsStore> {
+export async function createCostToolsStore(context: StoreContext): Promise<CostToolsStore> {
   const storedFee = await loadDocument<CardFee>(context.database, DOCUMENT_KEY);
   const store = createStore<CostToolsState>((set) => ({
     cardFee: storedFee ?? null,

@@ -6,6 +6,7 @@ import {
   isOperator,
   tokenizeExpression,
 } from '../expression/tokenizeExpression';
+import type { Decimal } from '../money/decimal';
 import { formatAmount, UNAVAILABLE_TEXT } from '../money/formatAmount';
 import { Fraction } from '../money/fraction';
 import { applySeparators, type NumberFormat } from '../money/numberFormat';
@@ -20,6 +21,8 @@ export interface ConversionOptions {
   targets: readonly Asset[];
   ratesPerUsd: RatesPerUsd;
   numberFormat: NumberFormat;
+  /** Multiplies every target amount. */
+  feeFactor?: Decimal;
 }
 
 export interface FormattedConversion {
@@ -33,11 +36,14 @@ export interface FormattedConversion {
 export function createConversionFormatter(
   options: ConversionOptions,
 ): (input: AmountInput) => FormattedConversion {
-  const { source, targets, ratesPerUsd, numberFormat } = options;
+  const { source, targets, ratesPerUsd, numberFormat, feeFactor } = options;
   const assets = [source, ...targets];
   const rates: Record<string, Fraction> = {};
   for (const { code } of assets) {
-    if (ratesPerUsd[code]) rates[code] = Fraction.fromDecimal(ratesPerUsd[code]);
+    // With the fee in the targets' rates, a keystroke does no extra work for it.
+    const hasFee = feeFactor !== undefined && code !== source.code;
+    const rate = hasFee ? ratesPerUsd[code]?.times(feeFactor) : ratesPerUsd[code];
+    if (rate) rates[code] = Fraction.fromDecimal(rate);
   }
 
   return (input) => {

@@ -5,12 +5,14 @@ import { AmountText } from '../../components/AmountText';
 import { PremiumBadge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useStoreActions } from '../../providers/stores';
 import { useTheme } from '../../providers/theme';
 import { useOpenPaywall } from '../../providers/useOpenPaywall';
 import type { ColorName } from '../../theme/colors';
 import type { TextVariant } from '../../theme/typography';
+import { useConverterRates } from '../costTools/ConverterRatesProvider';
 import { ExpressionText } from './ExpressionText';
 import { RowMenuSheet } from './RowMenuSheet';
 import type { ConverterRow } from './useConversion';
@@ -32,14 +34,16 @@ export function AmountCell({ row, variant, colors, style }: AmountCellProps): Re
   const { tw } = useTheme();
   const openPaywall = useOpenPaywall();
   const { selectSource } = useStoreActions('converter');
+  const { rates } = useConverterRates();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { code, state, amountText, expressionText } = row;
+  const { code, state, amountText, expressionText, noteText } = row;
   const hasAmount = state === 'source' || state === 'target';
+  const label = `${hasAmount ? amountText : t(PLACEHOLDER_LABEL_KEYS[state])} ${code}`;
 
   function handlePress(): void {
     if (state === 'locked')
       openPaywall({ kind: 'asset', assetCode: code }, () => selectSource(code));
-    else selectSource(code);
+    else selectSource(code, rates);
   }
 
   return (
@@ -55,7 +59,7 @@ export function AmountCell({ row, variant, colors, style }: AmountCellProps): Re
       <Touchable
         role="radio"
         aria-checked={state === 'source'}
-        aria-label={`${hasAmount ? amountText : t(PLACEHOLDER_LABEL_KEYS[state])} ${code}`}
+        aria-label={noteText === '' ? label : `${label}, ${noteText}`}
         accessibilityHint={t('converter.selectSourceHint')}
         style={tw`flex-1 items-end justify-center py-1 pr-3.5`}
         onPress={handlePress}
@@ -63,6 +67,16 @@ export function AmountCell({ row, variant, colors, style }: AmountCellProps): Re
       >
         {expressionText !== '' && (
           <ExpressionText text={expressionText} color={colors.expression} />
+        )}
+        {noteText !== '' && (
+          <Text
+            variant="caption"
+            color={colors.expression}
+            maxFontSizeMultiplier={1.4}
+            style={tw`text-right`}
+          >
+            {noteText}
+          </Text>
         )}
         {state === 'locked' && <PremiumBadge />}
         {state === 'loading' && <Skeleton style={tw`h-5 w-24`} />}

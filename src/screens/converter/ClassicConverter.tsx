@@ -1,22 +1,31 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
+import { View } from 'react-native';
 import { RateRefreshControl } from '../../components/RateRefreshControl';
 import { ScrollContent } from '../../components/ScrollContent';
-import { StaleRatesBanner } from '../../components/StaleRatesBanner';
 import { getClassicPair } from '../../domain/converter/converterRows';
 import { useStoreActions, useStoreState } from '../../providers/stores';
-import { useTheme } from '../../providers/theme';
+import { useIsWideLayout, useTheme } from '../../providers/theme';
+import { ConverterRatesProvider } from '../costTools/ConverterRatesProvider';
+import { PairTrend } from '../costTools/PairTrend';
+import { PriceTablePanel } from '../costTools/PriceTable';
+import { BottomKeypad } from './BottomKeypad';
 import { ClassicFields } from './ClassicFields';
 import { ConverterHeader } from './ConverterHeader';
-import { KeypadLayout } from './KeypadLayout';
-import { PairRate } from './PairRate';
-import { RateAge } from './RateAge';
+import { Keypad } from './Keypad';
+import { RateBar } from './RateBar';
+import { RatesBanner } from './RatesBanner';
+import { useHasPanelSpace } from './useHasPanelSpace';
+import { useSourcePair } from './useSourcePair';
 
 export function ClassicConverter(): ReactNode {
   const { tw } = useTheme();
+  const isWide = useIsWideLayout();
+  const hasPanelSpace = useHasPanelSpace();
   const { moveRow } = useStoreActions('converter');
   const rowCodes = useStoreState('converter', (state) => state.converter.rowCodes);
   const sourceCode = useStoreState('converter', (state) => state.converter.sourceCode);
   const pair = useMemo(() => getClassicPair(rowCodes, sourceCode), [rowCodes, sourceCode]);
+  const sourcePair = useSourcePair(pair);
 
   // As the first two rows, the pair stays the same whichever field becomes the source.
   useEffect(() => {
@@ -24,19 +33,34 @@ export function ClassicConverter(): ReactNode {
   }, [pair, rowCodes, moveRow]);
 
   return (
-    <>
-      <ConverterHeader />
-      <KeypadLayout>
+    <ConverterRatesProvider rowCodes={pair}>
+      <ConverterHeader>
+        <View style={tw`-mt-2`}>
+          <RateBar assetCodes={pair} />
+        </View>
+      </ConverterHeader>
+      <View style={tw`flex-1 flex-row`}>
         <ScrollContent
-          contentContainerStyle={tw`gap-2 pb-0`}
+          style={tw`flex-1`}
+          contentContainerStyle={isWide ? tw`max-w-full gap-4` : tw`gap-2 pb-0 pt-3`}
           refreshControl={<RateRefreshControl />}
         >
-          <StaleRatesBanner assetCodes={pair} />
+          <RatesBanner assetCodes={pair} />
           <ClassicFields pair={pair} />
-          <PairRate pair={pair} />
-          <RateAge assetCodes={pair} color="textSecondary" />
+          {sourcePair && <PairTrend pair={sourcePair} />}
         </ScrollContent>
-      </KeypadLayout>
-    </>
+        {isWide && (
+          <View style={tw`w-[44%] gap-4 py-4 pr-4`}>
+            <Keypad />
+            {sourcePair && hasPanelSpace && (
+              <View style={tw`h-[44%]`}>
+                <PriceTablePanel pair={sourcePair} />
+              </View>
+            )}
+          </View>
+        )}
+      </View>
+      {!isWide && <BottomKeypad />}
+    </ConverterRatesProvider>
   );
 }

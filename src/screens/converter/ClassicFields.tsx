@@ -5,7 +5,7 @@ import { CurrencyCard } from '../../components/CurrencyCard';
 import { IconButton } from '../../components/IconButton';
 import { AssetPickerSheet } from '../../components/assetPicker/AssetPickerSheet';
 import { useStoreActions } from '../../providers/stores';
-import { useTheme } from '../../providers/theme';
+import { useIsWideLayout, useTheme } from '../../providers/theme';
 import { AmountCell, type CellColors } from './AmountCell';
 import { CapNotice } from './CapNotice';
 import { useConversion } from './useConversion';
@@ -15,6 +15,7 @@ const CELL_COLORS: CellColors = { amount: 'text', expression: 'accent', menuIcon
 export function ClassicFields({ pair }: { pair: [string, string] }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isWide = useIsWideLayout();
   const { replaceRow } = useStoreActions('converter');
   const { rows, isCapped } = useConversion(pair);
   const [editedCode, setEditedCode] = useState<string | null>(null);
@@ -22,16 +23,16 @@ export function ClassicFields({ pair }: { pair: [string, string] }): ReactNode {
   return (
     <>
       {isCapped && <CapNotice />}
-      <View style={tw`gap-2.5`}>
+      <View style={tw.style('gap-2.5', isWide ? 'min-h-52' : 'grow')}>
         {rows.map((row) => (
-          <View key={row.code} style={tw`flex-row gap-2.5`}>
+          <View key={row.code} style={tw`grow flex-row gap-2.5`}>
             <CurrencyCard code={row.code} onPress={() => setEditedCode(row.code)} />
             <AmountCell
               row={row}
               variant="heading"
               colors={CELL_COLORS}
               style={tw.style(
-                'min-h-18 bg-card',
+                'min-h-16.5 bg-card',
                 row.state === 'source' ? 'border-2 border-brand' : 'border border-border p-px',
               )}
             />

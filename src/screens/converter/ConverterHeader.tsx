@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Hero } from '../../components/Hero';
 import { Logo } from '../../components/Logo';
+import { PastDateButton } from '../costTools/PastDateButton';
 import { VoiceButton } from '../voice/VoiceButton';
 
 interface ConverterHeaderProps {
@@ -17,6 +18,7 @@ export function ConverterHeader({ action, ...props }: ConverterHeaderProps): Rea
       title={<Logo />}
       actions={
         <>
+          <PastDateButton />
           <VoiceButton />
           {action}
         </>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useIsOnline, useSetting } from '../../providers/selectors';
 import { useStoreState } from '../../providers/stores';
+import { CostToolSheets } from '../costTools/CostToolSheets';
 import { ClassicConverter } from './ClassicConverter';
 import { ModernConverter } from './ModernConverter';
 import { RatesNeeded } from './RatesNeeded';
@@ -12,5 +13,9 @@ export function ConverterScreen(): ReactNode {
   const hasRefreshFailed = useStoreState('rates', (state) => state.hasRefreshFailed);
 
   if (!hasSnapshot && (!isOnline || hasRefreshFailed)) return <RatesNeeded />;
-  return layout === 'modern' ? <ModernConverter /> : <ClassicConverter />;
+  return (
+    <CostToolSheets>
+      {layout === 'modern' ? <ModernConverter /> : <ClassicConverter />}
+    </CostToolSheets>
+  );
 }

@@ -3,18 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { HeroButton } from '../../components/Hero';
 import { RateRefreshControl } from '../../components/RateRefreshControl';
-import { StaleRatesBanner } from '../../components/StaleRatesBanner';
 import { AssetPickerSheet } from '../../components/assetPicker/AssetPickerSheet';
 import { useStoreActions, useStoreState } from '../../providers/stores';
-import { useTheme } from '../../providers/theme';
+import { useIsWideLayout, useTheme } from '../../providers/theme';
+import { ConverterRatesProvider } from '../costTools/ConverterRatesProvider';
+import { PairTrend } from '../costTools/PairTrend';
+import { PriceTablePanel } from '../costTools/PriceTable';
+import { BottomKeypad } from './BottomKeypad';
 import { ConverterHeader } from './ConverterHeader';
-import { KeypadLayout } from './KeypadLayout';
+import { Keypad } from './Keypad';
 import { ModernRows } from './ModernRows';
-import { RateAge } from './RateAge';
+import { RateBar } from './RateBar';
+import { RatesBanner } from './RatesBanner';
+import { useHasPanelSpace } from './useHasPanelSpace';
+import { useSourcePair } from './useSourcePair';
 
 export function ModernConverter(): ReactNode {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
+  const isWide = useIsWideLayout();
   const { addRow } = useStoreActions('converter');
   const rowCodes = useStoreState('converter', (state) => state.converter.rowCodes);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -27,7 +34,7 @@ export function ModernConverter(): ReactNode {
   }
 
   return (
-    <KeypadLayout>
+    <ConverterRatesProvider rowCodes={rowCodes}>
       <ConverterHeader
         style={tw`flex-1`}
         action={
@@ -38,19 +45,29 @@ export function ModernConverter(): ReactNode {
           />
         }
       >
-        <ScrollView
-          ref={scrollView}
-          contentContainerStyle={tw`grow gap-2 px-4`}
-          refreshControl={<RateRefreshControl tintColor={colors.onBrand} />}
-          onContentSizeChange={revealAddedRow}
-        >
-          <StaleRatesBanner assetCodes={rowCodes} />
-          <ModernRows rowCodes={rowCodes} />
-        </ScrollView>
-        <View style={tw`min-h-4 flex-row px-4 py-1`}>
-          <RateAge assetCodes={rowCodes} color="onBrand" />
+        <View style={tw`flex-1 flex-row`}>
+          <View style={tw`flex-1 gap-1`}>
+            <ScrollView
+              ref={scrollView}
+              contentContainerStyle={tw`grow gap-2 px-4`}
+              refreshControl={<RateRefreshControl tintColor={colors.onBrand} />}
+              onContentSizeChange={revealAddedRow}
+            >
+              <RatesBanner assetCodes={rowCodes} />
+              <ModernRows rowCodes={rowCodes} />
+            </ScrollView>
+            <RateBar assetCodes={rowCodes} />
+          </View>
+          {isWide && (
+            <View style={tw`w-[44%] pb-4 pr-4`}>
+              <View style={tw`flex-1 rounded-sheet bg-background p-2`}>
+                <Keypad />
+              </View>
+            </View>
+          )}
         </View>
       </ConverterHeader>
+      {isWide ? <PairPanels rowCodes={rowCodes} /> : <BottomKeypad />}
       {isPickerOpen && (
         <AssetPickerSheet
           selectedCodes={rowCodes}
@@ -58,6 +75,24 @@ export function ModernConverter(): ReactNode {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </KeypadLayout>
+    </ConverterRatesProvider>
+  );
+}
+
+function PairPanels({ rowCodes }: { rowCodes: readonly string[] }): ReactNode {
+  const { tw } = useTheme();
+  const pair = useSourcePair(rowCodes);
+  const hasPanelSpace = useHasPanelSpace();
+  if (!pair || !hasPanelSpace) return null;
+
+  return (
+    <View style={tw`h-[38%] flex-row py-4`}>
+      <View style={tw`flex-1 px-4`}>
+        <PairTrend pair={pair} />
+      </View>
+      <View style={tw`w-[44%] pr-4`}>
+        <PriceTablePanel pair={pair} />
+      </View>
+    </View>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useTheme } from '../../providers/theme';
+import { useIsWideLayout, useTheme } from '../../providers/theme';
 import { AmountCell, type CellColors } from './AmountCell';
 import { CapNotice } from './CapNotice';
 import { RowCurrencyButton } from './RowCurrencyButton';
 import { useConversion } from './useConversion';
 
 const MAX_ROW_HEIGHT = 80;
+const MAX_WIDE_ROW_HEIGHT = 140;
 const SOURCE_COLORS: CellColors = {
   amount: 'onDark',
   expression: 'onDarkAccent',
@@ -14,13 +15,14 @@ const SOURCE_COLORS: CellColors = {
 };
 const TARGET_COLORS: CellColors = {
   amount: 'onBrand',
-  expression: 'onBrand',
+  expression: 'onCellSecondary',
   menuIcon: 'onCellSecondary',
 };
 
 export function ModernRows({ rowCodes }: { rowCodes: readonly string[] }): ReactNode {
   const { tw } = useTheme();
   const fontScale = Math.max(useWindowDimensions().fontScale, 1);
+  const maxHeight = (useIsWideLayout() ? MAX_WIDE_ROW_HEIGHT : MAX_ROW_HEIGHT) * fontScale;
   const { rows, isCapped } = useConversion(rowCodes);
   return (
     <>
@@ -28,10 +30,7 @@ export function ModernRows({ rowCodes }: { rowCodes: readonly string[] }): React
       {rows.map((row) => {
         const isSource = row.state === 'source';
         return (
-          <View
-            key={row.code}
-            style={[tw`grow flex-row gap-2`, { maxHeight: MAX_ROW_HEIGHT * fontScale }]}
-          >
+          <View key={row.code} style={[tw`grow flex-row gap-2`, { maxHeight }]}>
             <RowCurrencyButton code={row.code} />
             <AmountCell
               row={row}

@@ -6,15 +6,9 @@ import { Touchable } from '../../components/Touchable';
 import { useManualRefresh } from '../../components/useManualRefresh';
 import { useRateStatus } from '../../components/useRateStatus';
 import { useTheme } from '../../providers/theme';
-import type { ColorName } from '../../theme/colors';
-
-interface RateAgeProps {
-  assetCodes: readonly string[];
-  color: ColorName;
-}
 
 /** The age of fresh rates. For stale ones, `StaleRatesBanner` shows the age instead. */
-export function RateAge({ assetCodes, color }: RateAgeProps): ReactNode {
+export function RateAge({ assetCodes }: { assetCodes: readonly string[] }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { requestRefresh } = useManualRefresh();
@@ -27,8 +21,8 @@ export function RateAge({ assetCodes, color }: RateAgeProps): ReactNode {
       style={tw`shrink flex-row items-center gap-1.5`}
       onPress={requestRefresh}
     >
-      <Icon name="time-outline" size={16} color={color} />
-      <Text variant="label" color={color} style={tw`shrink`}>
+      <Icon name="time-outline" size={16} color="onBrand" />
+      <Text variant="label" color="onBrand" style={tw`shrink`}>
         {status?.ageText ?? t('converter.rates.loading')}
       </Text>
     </Touchable>

@@ -5,8 +5,11 @@ import { MIN_ROW_COUNT } from '../../domain/converter/converterRows';
 import { useFormatter } from '../../providers/formatter';
 import { useSetting } from '../../providers/selectors';
 import { useStoreActions, useStoreState } from '../../providers/stores';
+import { useConverterRates } from '../costTools/ConverterRatesProvider';
+import { useOpenCostTool } from '../costTools/CostToolSheets';
 import type { ConverterRow } from './useConversion';
 import { useRowClipboard } from './useRowClipboard';
+import { useSourcePair } from './useSourcePair';
 
 export function RowMenuSheet({ row, onClose }: { row: ConverterRow; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -17,12 +20,25 @@ export function RowMenuSheet({ row, onClose }: { row: ConverterRow; onClose(): v
   const isList = useSetting('layout') === 'modern';
   const hasAmount = row.state === 'source' || row.state === 'target';
   const index = rowCodes.indexOf(row.code);
+  const { rates } = useConverterRates();
+  const openCostTool = useOpenCostTool();
+  const pair = useSourcePair(row.state === 'source' ? rowCodes : [row.code]);
 
   return (
     <MenuSheet
       title={formatAssetName(row.code)}
       onClose={onClose}
       items={[
+        pair !== null && {
+          icon: 'analytics-outline',
+          title: t('costTools.pair.open'),
+          onPress: () => openCostTool({ kind: 'pair', pair }),
+        },
+        pair !== null && {
+          icon: 'storefront-outline',
+          title: t('costTools.offer.open'),
+          onPress: () => openCostTool({ kind: 'customRate', pair }),
+        },
         hasAmount && { icon: 'copy-outline', title: t('converter.row.copy'), onPress: copyAmount },
         hasAmount && {
           icon: 'clipboard-outline',
@@ -46,7 +62,7 @@ export function RowMenuSheet({ row, onClose }: { row: ConverterRow; onClose(): v
             icon: 'remove-circle-outline',
             title: t('converter.row.remove'),
             isDestructive: true,
-            onPress: () => removeRow(row.code),
+            onPress: () => removeRow(row.code, rates),
           },
       ]}
     />

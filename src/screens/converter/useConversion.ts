@@ -4,8 +4,11 @@ import { AccessibilityInfo } from 'react-native';
 import { createConversionFormatter } from '../../domain/converter/conversionFormatter';
 import { canUseAsset } from '../../domain/entitlement/tier';
 import { useFormatter } from '../../providers/formatter';
-import { useAssetLookup, useRatesPerUsd, useTier } from '../../providers/selectors';
+import { useAssetLookup, useTier } from '../../providers/selectors';
 import { useStoreState } from '../../providers/stores';
+import { useCardFee } from '../../providers/useCardFee';
+import { useConverterRates } from '../costTools/ConverterRatesProvider';
+import { useAdjustmentNote } from '../costTools/useAdjustmentNote';
 
 const ANNOUNCEMENT_DELAY_MS = 1000;
 
@@ -16,6 +19,8 @@ export interface ConverterRow {
   amountText: string;
   /** Empty except in the source row. */
   expressionText: string;
+  /** Names the card fee and the past date that apply to a target row. */
+  noteText: string;
 }
 
 /** Converts the input for the rows of `rowCodes`. The caller re-renders on every keystroke. */
@@ -25,9 +30,10 @@ export function useConversion(rowCodes: readonly string[]): {
 } {
   const tier = useTier();
   const getAsset = useAssetLookup();
-  const ratesPerUsd = useRatesPerUsd();
+  const { rates, isLoading } = useConverterRates();
+  const feeFactor = useCardFee()?.factor;
+  const formatNote = useAdjustmentNote();
   const { numberFormat } = useFormatter();
-  const hasSnapshot = useStoreState('rates', (state) => state.snapshot !== null);
   const { input, sourceCode } = useStoreState('converter', (state) => state.converter);
 
   const formatConversion = useMemo(() => {
@@ -35,16 +41,17 @@ export function useConversion(rowCodes: readonly string[]): {
     return createConversionFormatter({
       source: getAsset(sourceCode),
       targets: targetCodes.map(getAsset),
-      ratesPerUsd,
+      ratesPerUsd: rates,
       numberFormat,
+      feeFactor,
     });
-  }, [rowCodes, sourceCode, tier, getAsset, ratesPerUsd, numberFormat]);
+  }, [rowCodes, sourceCode, tier, getAsset, rates, numberFormat, feeFactor]);
   const { amountTextByCode, expressionText, isCapped } = formatConversion(input);
 
   function getRowState(code: string): ConverterRow['state'] {
     if (code === sourceCode) return 'source';
     if (!canUseAsset(tier, code)) return 'locked';
-    return hasSnapshot ? 'target' : 'loading';
+    return isLoading ? 'loading' : 'target';
   }
 
   const rows = rowCodes.map((code) => ({
@@ -52,6 +59,7 @@ export function useConversion(rowCodes: readonly string[]): {
     state: getRowState(code),
     amountText: amountTextByCode[code] ?? '',
     expressionText: code === sourceCode ? expressionText : '',
+    noteText: getRowState(code) === 'target' ? formatNote([sourceCode, code]) : '',
   }));
   useResultAnnouncement(rows.find((row) => row.state === 'target'));
   return { rows, isCapped };
