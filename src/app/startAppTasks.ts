@@ -6,7 +6,7 @@ import type { Stores } from '../store/Stores';
 /** Starts the work that runs on launch, on foreground, on reconnection and every minute. */
 export function startAppTasks(services: Services, stores: Stores): Unsubscribe {
   const { appLifecycle, clock, deviceLocale, networkMonitor } = services;
-  const { alerts, analytics, device, entitlement, rates } = stores;
+  const { alerts, analytics, device, entitlement, rates, watch } = stores;
 
   async function syncWithServer(): Promise<void> {
     void rates.getState().refreshRates();
@@ -44,6 +44,7 @@ export function startAppTasks(services: Services, stores: Stores): Unsubscribe {
   const stopTierListener = entitlement.subscribe((state, previousState) => {
     if (state.tier !== previousState.tier) void rates.getState().refreshRates();
   });
+  const stopWatchSync = watch.getState().startSync();
   const minuteTimer = setInterval(handleMinute, millisecondsInMinute);
   handleForegroundChange(true);
 
@@ -51,6 +52,7 @@ export function startAppTasks(services: Services, stores: Stores): Unsubscribe {
     stopConnectivityListener();
     stopForegroundListener();
     stopTierListener();
+    stopWatchSync();
     clearInterval(minuteTimer);
   };
 }

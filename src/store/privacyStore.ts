@@ -15,11 +15,13 @@ export function createPrivacyStore(
   { alerts, settings }: Pick<Stores, 'alerts' | 'settings'>,
 ): PrivacyStore {
   return createStore<PrivacyState>(() => ({
-    async deleteServerData() {
-      await deleteInstallation(api);
-      // The next analytics event would otherwise create the installation again.
-      settings.getState().updateSettings({ analyticsConsent: 'denied' });
-      await alerts.getState().detachFromServer();
-    },
+    // A concurrent alert sync would create the installation again.
+    deleteServerData: () =>
+      alerts.getState().runBetweenSyncs(async () => {
+        await deleteInstallation(api);
+        // So would the next analytics event.
+        settings.getState().updateSettings({ analyticsConsent: 'denied' });
+        await alerts.getState().detachFromServer();
+      }),
   }));
 }
