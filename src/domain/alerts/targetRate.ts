@@ -4,6 +4,11 @@ import type { AlertRule, Direction } from './alertRule';
 const SUGGESTED_SIGNIFICANT_DIGITS = 4;
 const INVERTED_SIGNIFICANT_DIGITS = 6;
 
+export interface Target {
+  targetRate: Decimal;
+  direction: Direction;
+}
+
 function addPercentage(rate: Decimal, percentage: Decimal | number): Decimal {
   return rate.plus(rate.times(percentage).shiftedBy(-2));
 }
@@ -13,9 +18,19 @@ export function suggestTargetRate(rate: Decimal, percentage: number): Decimal {
   return addPercentage(rate, percentage).precision(SUGGESTED_SIGNIFICANT_DIGITS);
 }
 
-/** Returns the equivalent of `targetRate` for the swapped pair. */
+/**
+ * Returns the target for the swapped pair. A short figure is preferred if it inverts back to
+ * `targetRate`, so that a second swap returns the typed target.
+ */
 export function invertTargetRate(targetRate: Decimal): Decimal {
-  return ONE.div(targetRate).precision(INVERTED_SIGNIFICANT_DIGITS);
+  const shortInverse = invertRate(targetRate, SUGGESTED_SIGNIFICANT_DIGITS);
+  return invertRate(shortInverse, INVERTED_SIGNIFICANT_DIGITS).eq(targetRate)
+    ? shortInverse
+    : invertRate(targetRate, INVERTED_SIGNIFICANT_DIGITS);
+}
+
+function invertRate(rate: Decimal, significantDigits: number): Decimal {
+  return ONE.div(rate).precision(significantDigits);
 }
 
 export function getDirectionToTarget(rate: Decimal, targetRate: Decimal): Direction {
@@ -24,11 +39,6 @@ export function getDirectionToTarget(rate: Decimal, targetRate: Decimal): Direct
 
 export function isTargetReached(rate: Decimal, target: Target): boolean {
   return target.direction === 'above' ? rate.gte(target.targetRate) : rate.lte(target.targetRate);
-}
-
-export interface Target {
-  targetRate: Decimal;
-  direction: Direction;
 }
 
 /** Returns the rates at which `rule` fires. Those of a percent alert depend on `refRate`. */

@@ -21,10 +21,14 @@ import type { AlertNotification, Push, PushPermission, PushToken } from './Push'
 const CHANNEL_ID = 'alerts';
 const TOKEN_TIMEOUT_MS = 10_000;
 
-// On Android 13 and later, `granted` stays true while notifications are disabled; `status` does not.
-function readPermission({ status, canAskAgain }: NotificationPermissionsStatus): PushPermission {
+function readPermission({
+  status,
+  granted,
+  canAskAgain,
+}: NotificationPermissionsStatus): PushPermission {
   if (status === 'granted') return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
+  // Android reports `granted` with the status 'denied' if notifications are off in its settings.
+  return canAskAgain && !granted ? 'requestable' : 'denied';
 }
 
 function readToken({ type, data }: DevicePushToken): PushToken {
