@@ -15,6 +15,8 @@ from sqlalchemy.types import TypeEngine
 from kurso.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation of the alert queries takes longer than it saves.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off"
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -52,7 +54,7 @@ async def open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
         settings.sqlalchemy_url,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": CONNECTION_OPTIONS},
     )
     try:
         yield async_sessionmaker(engine, expire_on_commit=False)

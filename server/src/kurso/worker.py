@@ -4,6 +4,7 @@ from math import ceil
 
 from celery import Celery
 from celery.schedules import crontab
+from sqlalchemy import NullPool
 
 from kurso.alerts.jobs import evaluate_daily_alerts, evaluate_rate_alerts
 from kurso.history.jobs import backfill_history
@@ -37,6 +38,8 @@ def create_worker(settings: Settings) -> Celery:
         task_ignore_result=True,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        # The PostgreSQL broker caches its engine globally, so forks would share pooled sockets.
+        broker_transport_options={"poolclass": NullPool},
         # One worker must not reserve the delivery tasks that others could run in parallel.
         worker_prefetch_multiplier=1,
         beat_schedule={

@@ -1,11 +1,26 @@
+from collections.abc import Callable, Coroutine
+from typing import Any
+
 from fastapi import APIRouter, Request, Response
+from fastapi.routing import APIRoute
 
 from kurso.errors import ApiError, describe_errors
 from kurso.prepared_response import NOT_MODIFIED_RESPONSE
 from kurso.rates.cache import SnapshotCache
 from kurso.rates.schemas import RateSnapshot
 
-router = APIRouter(tags=["rates"])
+
+class DirectRoute(APIRoute):
+    """Skips dependency resolution, which costs more than serving a prepared response.
+
+    The endpoint takes only the Request, and no dependency runs for it.
+    """
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        return self.endpoint
+
+
+router = APIRouter(tags=["rates"], route_class=DirectRoute)
 
 
 @router.get(
