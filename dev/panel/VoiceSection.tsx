@@ -1,6 +1,52 @@
 import type { ReactNode } from 'react';
-import type { SectionProps } from './PanelControls';
+import { useStore } from 'zustand';
+import { TextField } from '../../src/components/forms/TextField';
+import { PanelChoice, PanelSection, type SectionProps } from './PanelControls';
 
-export function VoiceSection(_props: SectionProps): ReactNode {
-  return null;
+export function VoiceSection({ services }: SectionProps): ReactNode {
+  const { controls } = services.speechRecognizer;
+  const transcript = useStore(controls, (state) => state.transcript);
+  return (
+    <PanelSection title="Voice">
+      <PanelChoice
+        label="Speech"
+        controls={controls}
+        name="transcript"
+        valueByTitle={{ 'Sample amount': null, 'No amount': 'good morning', Silence: '' }}
+      />
+      <TextField
+        label="Custom transcript"
+        value={transcript ?? ''}
+        onChangeText={(text) => controls.setState({ transcript: text })}
+      />
+      <PanelChoice
+        label="Microphone permission"
+        controls={controls}
+        name="isPermitted"
+        valueByTitle={{ Granted: true, Denied: false }}
+      />
+      <PanelChoice
+        label="Speech model"
+        controls={controls}
+        name="model"
+        valueByTitle={{
+          Installed: 'installed',
+          Downloadable: 'downloadable',
+          Unavailable: 'unavailable',
+        }}
+      />
+      <PanelChoice
+        label="Model download"
+        controls={controls}
+        name="downloadOutcome"
+        valueByTitle={{ Succeeds: 'installed', Pending: 'pending', Fails: 'failed' }}
+      />
+      <PanelChoice
+        label="After the last word"
+        controls={controls}
+        name="ending"
+        valueByTitle={{ Stops: 'automatic', 'Keeps listening': 'manual', Fails: 'failure' }}
+      />
+    </PanelSection>
+  );
 }

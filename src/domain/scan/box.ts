@@ -28,3 +28,29 @@ export function sliceBox(box: Box, startFraction: number, endFraction: number): 
     height: box.height,
   };
 }
+
+/** Adds `padding` on every side of `box`. A negative `padding` shrinks it. */
+export function padBox(box: Box, padding: number): Box {
+  return {
+    x: box.x - padding,
+    y: box.y - padding,
+    width: box.width + 2 * padding,
+    height: box.height + 2 * padding,
+  };
+}
+
+/** Returns the index of the box nearest to `point`, or -1 if none is within `maxDistance`. */
+export function findNearestBoxIndex(
+  boxes: readonly Box[],
+  point: Pick<Box, 'x' | 'y'>,
+  maxDistance: number,
+): number {
+  const distances = boxes.map((box) =>
+    Math.hypot(
+      Math.max(0, Math.abs(point.x - getCenterX(box)) - box.width / 2),
+      Math.max(0, Math.abs(point.y - getCenterY(box)) - box.height / 2),
+    ),
+  );
+  const minDistance = Math.min(...distances);
+  return minDistance <= maxDistance ? distances.indexOf(minDistance) : -1;
+}

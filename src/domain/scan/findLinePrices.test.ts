@@ -20,3 +20,42 @@ it('does not give a quantity the symbol of the next number', () => {
 it('applies a currency written once to every price in the line', () => {
   expect(findLinePrices('12,90 15,90 €').map(({ mark }) => mark.code)).toEqual(['EUR', 'EUR']);
 });
+
+it.each([
+  ['$1.2M', '1200000'],
+  ['$1.275M', '1275000'],
+  ['£450k', '450000'],
+  ['$2.5B', '2500000000'],
+  ['1,2 M€', '1200000'],
+  ['50K VND', '50000'],
+  ['3 million dollars', '3000000'],
+  ['$15 mil', '15000'],
+  ['2 millones de pesos', '2000000'],
+  ['$3 mil millones', '3000000000'],
+  ['50 тыс. руб.', '50000'],
+  ['12,5 млн ₽', '12500000'],
+])('applies the multiplier in %j', (text, expected) => {
+  expect(findLinePrices(text).map(({ amount }) => amount.toFixed())).toEqual([expected]);
+});
+
+it.each(['$45 M', '$45M.N.', '$45MXN', '$45m²', '$45kg', '45Kč', '$45 milk', '$45.00B'])(
+  'finds no multiplier in %j',
+  (text) => {
+    expect(findLinePrices(text).map(({ amount }) => amount.toFixed())).toEqual(['45']);
+  },
+);
+
+it.each(['1080p', 'Full HD 1080P', '1080i', '4K', '3D', '60fps', '48 MP', '3.20 GHz', '2 million'])(
+  'finds no price in the specification %j',
+  (text) => {
+    expect(findLinePrices(text)).toEqual([]);
+  },
+);
+
+it.each(['450p', '1080 p', '1080p.', '1080р'])('reads %j as rubles', (text) => {
+  expect(findLinePrices(text)).toMatchObject([{ mark: { code: 'RUB' } }]);
+});
+
+it.each(['12.99K', '12.99B'])('reads the letter in %j as a tax flag', (text) => {
+  expect(findLinePrices(text).map(({ amount }) => amount.toFixed())).toEqual(['12.99']);
+});

@@ -3,10 +3,12 @@ import type { CurrencyMark } from '../currencyWords/currencyMarks';
 import { type Decimal, MAX_AMOUNT } from '../money/decimal';
 import { parseNumber } from '../money/separators';
 import { findAdjacentCurrency } from './findAdjacentCurrency';
+import { findScaleSuffix } from './findScaleSuffix';
 import {
   findPriceEvidence,
   hasCents,
   isPurchaseThreshold,
+  isSpecification,
   type PriceEvidence,
 } from './priceEvidence';
 
@@ -50,23 +52,30 @@ function shareCurrency(prices: LinePrice[]): LinePrice[] {
 function readPrice(text: string, startIndex: number, endIndex: number): LinePrice | null {
   const prefix = text.substring(startIndex - CONTEXT_LENGTH, startIndex);
   const digits = text.slice(startIndex, endIndex);
-  const suffix = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
+  const scale = findScaleSuffix(prefix, digits, text.slice(endIndex, endIndex + CONTEXT_LENGTH));
+  const suffixIndex = endIndex + (scale?.length ?? 0);
+  const suffix = text.slice(suffixIndex, suffixIndex + CONTEXT_LENGTH);
 
   const { mark, prefixLength, suffixLength } = findAdjacentCurrency(prefix, suffix);
+  // With no currency, a scaled number is a count or a measure: `2 million`, `4K`, `5m`.
+  if ((scale && !mark) || (prefixLength === 0 && isSpecification(digits + suffix))) return null;
+
   const evidence = mark
     ? 'currency'
     : findPriceEvidence({ prefix: prefix.toLowerCase(), digits, suffix: suffix.toLowerCase() });
   if (evidence === null || isPurchaseThreshold(prefix.toLowerCase())) return null;
 
-  const ambiguousSeparator = THREE_DECIMAL_CODES.has(mark?.code ?? '') ? 'decimal' : 'grouping';
-  const amount = parseNumber(digits, { ambiguousSeparator });
-  if (amount === null || amount.gt(MAX_AMOUNT)) return null;
+  const allowsThreeDecimals = scale !== null || THREE_DECIMAL_CODES.has(mark?.code ?? '');
+  const ambiguousSeparator = allowsThreeDecimals ? 'decimal' : 'grouping';
+  const number = parseNumber(digits, { ambiguousSeparator });
+  const amount = scale ? number?.shiftedBy(scale.exponent) : number;
+  if (!amount || amount.gt(MAX_AMOUNT)) return null;
   return {
     amount,
     mark,
     evidence,
     hasCents: hasCents(digits),
     startIndex: startIndex - prefixLength,
-    endIndex: endIndex + suffixLength,
+    endIndex: suffixIndex + suffixLength,
   };
 }

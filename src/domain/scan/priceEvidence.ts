@@ -16,6 +16,7 @@ const UNITS = new Set(
   splitWords(`
     % ° " g gr grs gm kg kgs mg oz lb lbs fl ml cl l lt ltr lts gal mm cm m km ft inch mi mph w kw v
     mah hz gb mb tb kcal cal pc pcs pk ct pz pza pzas pzs ud uds h hr hrs min sec am pm st nd rd th
+    mp px dpi ppi fps khz mhz ghz bit ms db lm wh kwh hp rpm psi btu cc qt yd
     x х grams gramos kilos litre litres liter liters litro litros miles metros items piezas points
     pts puntos stars hours horas days días years años
     г гр кг мг л мл мм см м вт шт ккал ч мин грамм литра баллов лет год года
@@ -55,6 +56,9 @@ const PERIOD_PATTERN = createKeywordPattern(
   `(до|по|until|hasta(_el)?)\\s${DAY} ${DAY}\\s?[-–]\\s?${DAY} ${HOUR}[-–]${HOUR}`,
 );
 
+// `1080p` is a resolution, although `450p` is how a recognizer reads a price in rubles.
+const SPECIFICATION_PATTERN = /^(?:(?:720|1080|1440|2160|4320)[pi]|[234]d)(?![.a-z])/i;
+
 // Digits joined to other digits: 12/28/2026, 22:17, 555-0142.
 const JOINED_PREFIX_PATTERN = /(?:\d[-/:]|[#№+©] ?|\d\) ?)$/;
 const JOINED_SUFFIX_PATTERN = /^(?:[-/:]\d| \d\d[ -]\d\d(?![\d.,]))/;
@@ -78,6 +82,11 @@ export function findPriceEvidence(context: NumberContext): PriceEvidence | null 
 /** Returns whether the lowercase `prefix` introduces an offer's condition: "on orders over $50". */
 export function isPurchaseThreshold(prefix: string): boolean {
   return THRESHOLD_LABEL_PATTERN.test(prefix);
+}
+
+/** Returns whether `text` starts with a video format such as `1080p` or `3D`. */
+export function isSpecification(text: string): boolean {
+  return SPECIFICATION_PATTERN.test(text);
 }
 
 export function isIdentifierLabel(prefix: string): boolean {
