@@ -11,7 +11,8 @@ async function fetchPesoRate() {
 
 /** Overrides the feed, and waits until the API serves `expectedRate` for MXN. */
 async function publishRates(overrides, expectedRate = overrides.MXN) {
-  const { KURSO_API_URL: apiUrl, KURSO_FAKE_SERVER_URL: fakeServerUrl } = process.env;
+  const apiUrl = process.env.KURSO_API_URL;
+  const fakeServerUrl = process.env.KURSO_FAKE_SERVER_URL;
   await overrideRates({ apiUrl, fakeServerUrl }, overrides);
   await expect.poll(fetchPesoRate).toBe(expectedRate);
 }

@@ -2,11 +2,21 @@ import { type ReactNode, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '../../src/components/IconButton';
 import { Text } from '../../src/components/Text';
+import { useSetting } from '../../src/providers/selectors';
 import { useTheme } from '../../src/providers/theme';
 import { TEXT_STYLES } from '../../src/theme/typography';
 
+const TITLES_BY_LABEL = {
+  Day: { en: 'Day', es: 'Día', ru: 'День' },
+  Month: { en: 'Month', es: 'Mes', ru: 'Месяц' },
+  Year: { en: 'Year', es: 'Año', ru: 'Год' },
+  Hour: { en: 'Hour', es: 'Hora', ru: 'Часы' },
+  Minute: { en: 'Minute', es: 'Minuto', ru: 'Минуты' },
+};
+
 interface PickerColumnProps {
-  label: string;
+  /** The accessible name, by which tests find the column in every language. */
+  label: keyof typeof TITLES_BY_LABEL;
   value: number;
   minimum: number;
   maximum: number;
@@ -22,6 +32,7 @@ export function PickerColumn({
   onChange,
 }: PickerColumnProps): ReactNode {
   const { tw } = useTheme();
+  const language = useSetting('language');
   const [typedText, setTypedText] = useState<string | null>(null);
 
   function changeText(text: string): void {
@@ -33,7 +44,7 @@ export function PickerColumn({
   return (
     <View style={tw`w-24 items-stretch`}>
       <Text aria-hidden variant="label" color="textSecondary" style={tw`text-center`}>
-        {label}
+        {TITLES_BY_LABEL[label][language]}
       </Text>
       <IconButton
         icon="chevron-up"

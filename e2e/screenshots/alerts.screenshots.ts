@@ -38,6 +38,7 @@ test('list', async ({ app, page, t, captureScreen }) => {
   await captureScreen('list');
 
   await page.getByRole('button', { name: /^BTC \/ MXN/ }).click();
+  await page.getByText(t('alerts.editor.targetLine', { value: '1' })).waitFor();
   await captureScreen('editor-fired');
   await app.pressButton(t('alerts.delete.action'));
   await captureScreen('list-delete');

@@ -66,6 +66,18 @@ describe('notification availability', () => {
     expect(server.alertsById.get(id).state).toBe('paused');
   });
 
+  it('keeps an alert without a token paused while offline', async () => {
+    const { saveAndSync, actions, getAlerts, setOnline } = await createAlertHarness({
+      controls: { push: { token: null } },
+    });
+    await saveAndSync();
+
+    setOnline(false);
+    await actions.syncAlerts();
+
+    expect(getAlerts()).toMatchObject([{ pauseReason: 'pushUnavailable' }]);
+  });
+
   it('pauses an active alert when the permission is revoked', async () => {
     const { saveAndSync, actions, server, services } = await createAlertHarness();
     const id = await saveAndSync();

@@ -1,13 +1,9 @@
-import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { useServices } from '../../providers/services';
-import { useStoreState } from '../../providers/stores';
+import type { ReactNode } from 'react';
 import type { PickerOptions } from '../../services/dateTimePicker/DateTimePicker';
 import { Icon } from '../Icon';
-import { Sheet } from '../sheets/Sheet';
 import type { FieldProps } from './Field';
-import { InlinePickerForm } from './InlinePickerForm';
 import { SelectField } from './SelectField';
+import { useDateTimePicker } from './useDateTimePicker';
 
 const MODE_ICONS = { date: 'calendar-outline', time: 'time-outline' } as const;
 
@@ -22,39 +18,16 @@ export function DateTimeField({
   pickerOptions,
   ...fieldProps
 }: DateTimeFieldProps): ReactNode {
-  const { dateTimePicker } = useServices();
-  const { uses24HourClock } = useStoreState('device', (state) => state.localePreferences);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = { ...pickerOptions, uses24HourClock };
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    if (dateTimePicker.presentation === 'dialog') dateTimePicker.openDialog(options);
-    else setIsSheetOpen(true);
-  }
-
-  function confirmValue(value: Date): void {
-    options.onChange(value);
-    setIsSheetOpen(false);
-  }
-
+  const { openPicker, pickerSheet } = useDateTimePicker(fieldProps.label, pickerOptions);
   return (
     <>
       <SelectField
-        suffix={<Icon name={MODE_ICONS[options.mode]} size={20} color="textSecondary" />}
+        suffix={<Icon name={MODE_ICONS[pickerOptions.mode]} size={20} color="textSecondary" />}
         {...fieldProps}
         value={formattedValue}
         onPress={openPicker}
       />
-      {isSheetOpen && dateTimePicker.presentation === 'inline' && (
-        <Sheet title={fieldProps.label} onClose={() => setIsSheetOpen(false)}>
-          <InlinePickerForm
-            InlinePicker={dateTimePicker.InlinePicker}
-            options={options}
-            onConfirm={confirmValue}
-          />
-        </Sheet>
-      )}
+      {pickerSheet}
     </>
   );
 }

@@ -17,8 +17,8 @@ export function hasNewFiring(alert: Alert, { lastFiredAt }: ServerAlert): boolea
 }
 
 /**
- * A pending change outranks the server's copy, unless the same rule has fired without the user's
- * knowledge. Sending that change would reactivate a once alert that has done its job.
+ * A pending change overrides the server's copy, unless the same rule has fired without the user's
+ * knowledge. Sending that change would reactivate a once alert that has fired.
  */
 export function mergeServerAlert(alert: Alert, serverAlert: ServerAlert): Alert {
   const isChangeObsolete =

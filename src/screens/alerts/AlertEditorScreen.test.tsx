@@ -19,6 +19,17 @@ it('explains a once alert, with the direction prefilled from the target', async 
   ).toBeOnTheScreen();
 });
 
+it('saves the pair that was picked and swapped', async () => {
+  const { getServerAlerts } = await openNewAlert();
+
+  await pressButton('Change MXN');
+  await pressControl('radio', /^RUB/);
+  await pressButton(/^Swap/);
+  await pressButton('Save alert');
+
+  expect(getServerAlerts()).toMatchObject([{ base: 'RUB', quote: 'USD', direction: 'below' }]);
+});
+
 it('saves a daily alert at the picked time', async () => {
   const { getServerAlerts } = await openNewAlert();
 

@@ -45,7 +45,15 @@ export function createAlertSync(
   async function refreshPushState(): Promise<void> {
     if (!getAlerts().some((alert) => isActive(alert) || alert.pauseReason)) return;
     const pushError = await registration.findPushError(await services.push.getPermission());
-    await updateAlerts((alerts) => alerts.map((alert) => applyPushError(alert, pushError)));
+    // The token is not checked offline, so an alert that lacks one stays paused.
+    const isOnline = await services.networkMonitor.isOnline();
+    await updateAlerts((alerts) =>
+      alerts.map((alert) =>
+        isOnline || alert.pauseReason !== 'pushUnavailable'
+          ? applyPushError(alert, pushError)
+          : alert,
+      ),
+    );
   }
 
   /** A write creates the installation on the server, so nothing is sent without an alert. */
