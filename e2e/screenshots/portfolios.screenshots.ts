@@ -38,6 +38,7 @@ const LONG_CONTENT = {
 
 async function openPortfolios(app, portfolios, { setupSql = '', ...options } = {}) {
   await app.launchApp({ setupSql: createPortfolioSql(portfolios) + setupSql, ...options });
+  await app.waitForRates();
   await app.openTab('Portfolios');
 }
 
@@ -65,6 +66,7 @@ test('first portfolio', async ({ app, page, t, captureScreen }) => {
   await app.getControl('textbox', t('portfolios.editor.quantity')).fill('0.25');
   await captureScreen('editor-new');
   await app.pressButton(t('common.save'));
+  await page.getByRole('button', { name: /25\sBTC/ }).waitFor();
   await captureScreen('detail-not-enough-data');
 });
 

@@ -67,10 +67,14 @@ export function incrementRevision(database: AppDatabase, portfolioId: string): P
 }
 
 /** Changes no revision: the order belongs to the list, not to a portfolio. */
-export async function savePortfolioOrder(
+export async function movePortfolio(
   transaction: AppDatabase,
-  portfolioIds: readonly string[],
+  portfolioId: string,
+  targetIndex: number,
 ): Promise<void> {
+  const portfolios = await loadPortfolios(transaction);
+  const portfolioIds = portfolios.map(({ id }) => id).filter((id) => id !== portfolioId);
+  portfolioIds.splice(targetIndex, 0, portfolioId);
   for (const [sortOrder, id] of portfolioIds.entries()) {
     await transaction.updateTable('portfolios').set({ sortOrder }).where('id', '=', id).execute();
   }

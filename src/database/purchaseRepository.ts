@@ -53,12 +53,16 @@ export async function insertPurchases(
   }
 }
 
-/** Keeps the entry order of `purchase`, and increments the revision of its portfolio. */
-export async function updatePurchase(transaction: AppDatabase, purchase: Purchase): Promise<void> {
+/**
+ * Appends `purchase`, or updates the one with its id, which keeps its entry order. Increments the
+ * revision of its portfolio.
+ */
+export async function upsertPurchase(transaction: AppDatabase, purchase: Purchase): Promise<void> {
+  const row = serializePurchase(purchase);
   await transaction
-    .updateTable('purchases')
-    .set(serializePurchase(purchase))
-    .where('id', '=', purchase.id)
+    .insertInto('purchases')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .execute();
   await incrementRevision(transaction, purchase.portfolioId);
 }

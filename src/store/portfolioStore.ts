@@ -1,21 +1,20 @@
 import { createStore, type StoreApi } from 'zustand';
-import * as portfolioRepository from '../database/portfolioRepository';
-import type { PortfolioFields, StoredPortfolio } from '../database/portfolioRepository';
-import * as purchaseRepository from '../database/purchaseRepository';
+import {
+  deletePortfolio,
+  insertPortfolio,
+  movePortfolio,
+  type PortfolioFields,
+  updatePortfolio,
+} from '../database/portfolioRepository';
 import type { AppDatabase } from '../database/schema';
-import { findOversell, type Oversell } from '../domain/portfolio/findOversell';
-import { buildLedgers, type Ledger } from '../domain/portfolio/ledger';
+import type { PurchaseChange } from '../domain/portfolio/applyPurchaseChange';
+import type { Oversell } from '../domain/portfolio/findOversell';
 import type { Purchase } from '../domain/portfolio/purchase';
-import type { StoreContext } from './StoreContext';
+import type { Services } from '../services/Services';
 import type { Stores } from './Stores';
-import { createSerialQueue } from './createSerialQueue';
+import { type LoadedPortfolio, readPortfolios, writePurchaseChange } from './portfolioTransactions';
 
-export interface LoadedPortfolio extends Omit<StoredPortfolio, 'sortOrder'> {
-  /** In entry order. */
-  purchases: readonly Purchase[];
-  /** One per asset, locked or not. */
-  ledgers: readonly Ledger[];
-}
+export type { LoadedPortfolio };
 
 /** Each write is one transaction. It rejects, changing nothing, if the database fails. */
 interface PortfolioState {
@@ -35,89 +34,63 @@ interface PortfolioState {
   deletePurchase(purchase: Purchase): Promise<Oversell<Purchase> | null>;
 }
 
-export type PortfolioStore = StoreApi<PortfolioState>;
-
-async function readPortfolio(
-  transaction: AppDatabase,
-  stored: StoredPortfolio,
-): Promise<LoadedPortfolio> {
-  const purchases = await purchaseRepository.loadPurchases(transaction, stored.id);
-  return { ...stored, purchases, ledgers: buildLedgers(purchases) };
+interface PortfolioContext {
+  database: AppDatabase;
+  services: Pick<Services, 'clock' | 'idGenerator'>;
 }
 
+export type PortfolioStore = StoreApi<PortfolioState>;
+
 export async function createPortfolioStore(
-  { database, services }: StoreContext,
-  _stores: Pick<Stores, 'analytics'>,
+  { database, services }: PortfolioContext,
+  { analytics }: Pick<Stores, 'analytics'>,
 ): Promise<PortfolioStore> {
-  const runInOrder = createSerialQueue();
-
-  async function readPortfolios(transaction: AppDatabase): Promise<LoadedPortfolio[]> {
-    const portfolios: LoadedPortfolio[] = [];
-    for (const stored of await portfolioRepository.loadPortfolios(transaction)) {
-      const unchanged = store
-        .getState()
-        .portfolios?.find(({ id, revision }) => id === stored.id && revision === stored.revision);
-      portfolios.push(unchanged ?? (await readPortfolio(transaction, stored)));
-    }
-    return portfolios;
-  }
-
-  function commit<Result>(write: (transaction: AppDatabase) => Promise<Result>): Promise<Result> {
-    return runInOrder(async () => {
-      const { result, portfolios } = await database.transaction().execute(async (transaction) => ({
-        result: await write(transaction),
-        portfolios: await readPortfolios(transaction),
-      }));
-      store.setState({ portfolios, hasLoadFailed: false });
-      return result;
+  /** Runs `write`, if any, and publishes the resulting portfolios once they are committed. */
+  async function commitAndReload(
+    write?: (transaction: AppDatabase) => Promise<void>,
+  ): Promise<void> {
+    const portfolios = await database.transaction().execute(async (transaction) => {
+      await write?.(transaction);
+      return readPortfolios(transaction, store.getState().portfolios);
     });
+    store.setState({ portfolios, hasLoadFailed: false });
   }
 
-  const store: PortfolioStore = createStore<PortfolioState>((set, get) => ({
+  async function commitPurchaseChange(change: PurchaseChange): Promise<Oversell<Purchase> | null> {
+    const { portfolios, oversell } = await database.transaction().execute(async (transaction) => {
+      const currentPortfolios = await readPortfolios(transaction, store.getState().portfolios);
+      return writePurchaseChange(transaction, currentPortfolios, change);
+    });
+    store.setState({ portfolios });
+    return oversell;
+  }
+
+  const store: PortfolioStore = createStore<PortfolioState>((set) => ({
     portfolios: null,
     hasLoadFailed: false,
-    loadPortfolios: () => commit(async () => {}).catch(() => set({ hasLoadFailed: true })),
+
+    loadPortfolios: () => commitAndReload().catch(() => set({ hasLoadFailed: true })),
+
     async createPortfolio(fields) {
       const id = services.idGenerator.createUuid();
-      const createdAt = services.clock.getCurrentTime();
-      await commit((transaction) =>
-        portfolioRepository.insertPortfolio(transaction, { ...fields, id, createdAt }),
-      );
+      const portfolio = { ...fields, id, createdAt: services.clock.getCurrentTime() };
+      await commitAndReload((transaction) => insertPortfolio(transaction, portfolio));
+      analytics.getState().trackEvent('portfolio_created');
       return id;
     },
     updatePortfolio: (portfolioId, changes) =>
-      commit((transaction) =>
-        portfolioRepository.updatePortfolio(transaction, portfolioId, changes),
-      ),
+      commitAndReload((transaction) => updatePortfolio(transaction, portfolioId, changes)),
     movePortfolio: (portfolioId, targetIndex) =>
-      commit((transaction) => {
-        const ids = (get().portfolios ?? []).map(({ id }) => id).filter((id) => id !== portfolioId);
-        ids.splice(targetIndex, 0, portfolioId);
-        return portfolioRepository.savePortfolioOrder(transaction, ids);
-      }),
+      commitAndReload((transaction) => movePortfolio(transaction, portfolioId, targetIndex)),
     deletePortfolio: (portfolioId) =>
-      commit((transaction) => portfolioRepository.deletePortfolio(transaction, portfolioId)),
-    savePurchase: (purchase) =>
-      commit(async (transaction) => {
-        const stored = await purchaseRepository.loadPurchases(transaction, purchase.portfolioId);
-        const isNew = stored.every(({ id }) => id !== purchase.id);
-        const oversell = findOversell(
-          isNew
-            ? [...stored, purchase]
-            : stored.map((item) => (item.id === purchase.id ? purchase : item)),
-        );
-        if (oversell) return oversell;
-        if (isNew) await purchaseRepository.insertPurchases(transaction, [purchase]);
-        else await purchaseRepository.updatePurchase(transaction, purchase);
-        return null;
-      }),
-    deletePurchase: ({ id, portfolioId }) =>
-      commit(async (transaction) => {
-        const stored = await purchaseRepository.loadPurchases(transaction, portfolioId);
-        const oversell = findOversell(stored.filter((item) => item.id !== id));
-        if (!oversell) await purchaseRepository.deletePurchases(transaction, portfolioId, [id]);
-        return oversell;
-      }),
+      commitAndReload((transaction) => deletePortfolio(transaction, portfolioId)),
+
+    async savePurchase(purchase) {
+      const oversell = await commitPurchaseChange({ kind: 'save', purchase });
+      if (!oversell) analytics.getState().trackEvent('purchase_saved');
+      return oversell;
+    },
+    deletePurchase: (purchase) => commitPurchaseChange({ kind: 'delete', purchase }),
   }));
   return store;
 }

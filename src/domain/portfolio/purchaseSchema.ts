@@ -7,18 +7,27 @@ import { TRADE_SIDES, type TradeSide } from './ledger';
 import type { Purchase } from './purchase';
 import type { PurchaseFormValues } from './purchaseForm';
 import {
+  type DateError,
   getDateError,
   getNoteError,
   getPriceError,
   getQuantityError,
-  type PurchaseError,
+  type NoteError,
+  type PriceError,
+  type QuantityError,
 } from './validatePurchase';
 
 export type PurchaseFormOutput = Omit<Purchase, 'id' | 'portfolioId'>;
 
 /** The `message` of each issue that the schema reports. */
 export type PurchaseFormError =
-  PurchaseError['reason'] | 'missingQuantity' | 'missingPrice' | 'notNumber';
+  | QuantityError
+  | PriceError
+  | DateError
+  | NoteError
+  | 'missingQuantity'
+  | 'missingPrice'
+  | 'notNumber';
 
 type Validator<Value> = (value: Value) => PurchaseFormError | null;
 

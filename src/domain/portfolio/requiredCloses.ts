@@ -45,6 +45,18 @@ export function getCostCloseDates(ledgers: readonly Ledger[], currencyCode: stri
   );
 }
 
+/** Returns the closes that the holdings and today's change need. */
+export function getHoldingCloseRequest(
+  ledgers: readonly Ledger[],
+  currencyCode: string,
+  previousCloseDate: CalendarDate,
+): { ranges: CloseRange[]; dates: CloseDates[] } {
+  return {
+    ranges: getValueCloseRanges(ledgers, currencyCode, previousCloseDate),
+    dates: getCostCloseDates(ledgers, currencyCode),
+  };
+}
+
 function isHeldSince({ quantity, entries }: Ledger, startDate: CalendarDate): boolean {
   return !quantity.isZero() || entries.some((entry) => entry.date > startDate);
 }

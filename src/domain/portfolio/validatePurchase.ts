@@ -1,7 +1,7 @@
 import { MIN_HISTORY_DATE } from '../history/chartRange';
 import { type Decimal, MAX_AMOUNT, QUOTIENT_DECIMALS } from '../money/decimal';
 import type { CalendarDate } from '../time/calendarDate';
-import { MAX_NOTE_LENGTH, type Purchase } from './purchase';
+import { MAX_NOTE_LENGTH } from './purchase';
 
 /** An earlier date is a mistyped year, and would add centuries to the All chart. */
 export const MIN_PURCHASE_DATE = MIN_HISTORY_DATE;
@@ -15,27 +15,6 @@ export type QuantityError = 'zero' | NumberError;
 export type PriceError = 'negative' | NumberError;
 export type DateError = 'invalid' | 'future' | 'tooEarly';
 export type NoteError = 'tooLong';
-
-export type PurchaseError =
-  | { field: 'quantity'; reason: QuantityError }
-  | { field: 'unitPrice' | 'fee'; reason: PriceError }
-  | { field: 'date'; reason: DateError }
-  | { field: 'note'; reason: NoteError };
-
-/** Returns one error per invalid field. `currentDate` is the device's local date. */
-export function validatePurchase(
-  purchase: Pick<Purchase, PurchaseError['field']>,
-  currentDate: CalendarDate,
-): PurchaseError[] {
-  const results = [
-    { field: 'quantity', reason: getQuantityError(purchase.quantity) },
-    { field: 'unitPrice', reason: getPriceError(purchase.unitPrice) },
-    { field: 'fee', reason: purchase.fee ? getPriceError(purchase.fee) : null },
-    { field: 'date', reason: getDateError(purchase.date, currentDate) },
-    { field: 'note', reason: getNoteError(purchase.note ?? '') },
-  ];
-  return results.filter((result): result is PurchaseError => result.reason !== null);
-}
 
 export function getQuantityError(quantity: Decimal): QuantityError | null {
   return quantity.isZero() ? 'zero' : getNumberError(quantity);

@@ -7,32 +7,51 @@ import { useIsLargeText } from './useIsLargeText';
 
 interface RecordRowProps {
   icon: ReactNode;
-  /** The end-aligned column. With large text it moves below `children`. */
-  figures: ReactNode;
-  note?: string;
+  title: string;
+  /** Ends the line of `title`, in a box whose width does not depend on its content. */
+  amount?: ReactNode;
+  subtitle: string;
+  /** Ends the line of `subtitle`, or takes the next line if it does not fit. */
+  subtitleFigure?: ReactNode;
+  /** Shown at the end of the row. */
+  accessory?: ReactNode;
   onPress(): void;
-  children: ReactNode;
+  /** Further lines. */
+  children?: ReactNode;
 }
 
 /** The layout that a holding and a purchase share. */
-export function RecordRow({ icon, figures, note, onPress, children }: RecordRowProps): ReactNode {
+export function RecordRow({
+  icon,
+  title,
+  amount,
+  subtitle,
+  subtitleFigure,
+  accessory,
+  onPress,
+  children,
+}: RecordRowProps): ReactNode {
   const { tw } = useTheme();
   const isLargeText = useIsLargeText();
   return (
-    <Touchable style={tw`flex-row flex-wrap items-center gap-x-3 py-2`} onPress={onPress}>
+    <Touchable style={tw`flex-row items-center gap-3 py-2`} onPress={onPress}>
       {icon}
-      <View style={tw`flex-1`}>{children}</View>
-      <View style={tw.style('items-end', isLargeText ? 'w-full' : 'w-[38%]')}>{figures}</View>
-      {!!note && (
-        <Text
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={2}
-          style={tw`w-full pl-12 pt-0.5`}
-        >
-          {note}
-        </Text>
-      )}
+      <View style={tw`flex-1`}>
+        <View style={!isLargeText && tw`flex-row justify-between gap-3`}>
+          <Text variant="bodyStrong" style={tw`shrink`}>
+            {title}
+          </Text>
+          {amount && <View style={!isLargeText && tw`min-w-[42%] flex-1`}>{amount}</View>}
+        </View>
+        <View style={tw`flex-row flex-wrap gap-x-3`}>
+          <Text variant="detail" color="textSecondary" style={tw`shrink`}>
+            {subtitle}
+          </Text>
+          <View style={tw`shrink grow items-end`}>{subtitleFigure}</View>
+        </View>
+        {children}
+      </View>
+      {accessory}
     </Touchable>
   );
 }

@@ -37,7 +37,7 @@ export function TotalNotices({ figures }: { figures: TotalFigures }): ReactNode 
           action={{ title: t('common.retry'), onPress: requestRefresh }}
         />
       )}
-      {hasSnapshot && hasUnpricedAssets && (
+      {hasUnpricedAssets && (
         <Banner
           message={t('portfolios.notices.unpriced', { codes: total.unpricedAssetCodes.join(', ') })}
         />

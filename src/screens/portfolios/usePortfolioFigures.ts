@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { getUsableCurrency } from '../../domain/entitlement/tier';
 import { calculateLedgerHoldings, type Holding } from '../../domain/portfolio/calculateHoldings';
 import type { Ledger } from '../../domain/portfolio/ledger';
-import { getCostCloseDates, getValueCloseRanges } from '../../domain/portfolio/requiredCloses';
+import { getHoldingCloseRequest } from '../../domain/portfolio/requiredCloses';
 import { calculateTotalValue, partitionLedgers } from '../../domain/portfolio/totals';
 import { useTier } from '../../providers/selectors';
 import type { TotalFigures } from './TotalNotices';
@@ -27,10 +27,7 @@ export function usePortfolioFigures(
     [allLedgers, tier],
   );
   const request = useMemo(
-    () => ({
-      ranges: getValueCloseRanges(ledgers, currencyCode, previousCloseDate),
-      dates: getCostCloseDates(ledgers, currencyCode),
-    }),
+    () => getHoldingCloseRequest(ledgers, currencyCode, previousCloseDate),
     [ledgers, currencyCode, previousCloseDate],
   );
   const valuation = useValuation(currencyCode, request);

@@ -1,6 +1,8 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AssetIcon } from '../../../components/AssetIcon';
+import { Text } from '../../../components/Text';
 import { PairSeriesChart } from '../../../components/charts/PairChart';
 import { RangeControl } from '../../../components/charts/RangeControl';
 import type { ChartRange } from '../../../domain/history/chartRange';
@@ -8,6 +10,7 @@ import { ONE } from '../../../domain/money/decimal';
 import { listTradeMarkers } from '../../../domain/portfolio/listTradeMarkers';
 import { getMarketValue } from '../../../domain/portfolio/valuation';
 import { useFormatter } from '../../../providers/formatter';
+import { useTheme } from '../../../providers/theme';
 import { usePairSeries } from '../../../providers/usePairSeries';
 import { ChangeFigure } from '../ChangeFigure';
 import { LastCloseNote } from '../LastCloseNote';
@@ -27,6 +30,7 @@ export function PriceHistory({ assetCode, figures }: PriceHistoryProps): ReactNo
   const { currencyCode, currentDate } = context;
   const holding = figures.holdings?.[0];
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const { formatDate, formatUnitPrice } = useFormatter();
   const [range, setRange] = useState<ChartRange>('1Y');
   const query = usePairSeries(assetCode, currencyCode, range);
@@ -42,6 +46,12 @@ export function PriceHistory({ assetCode, figures }: PriceHistoryProps): ReactNo
   return (
     <>
       <View>
+        <View style={tw`flex-row items-center gap-2`}>
+          <AssetIcon code={assetCode} size={20} />
+          <Text variant="label" color="textSecondary">
+            {t('portfolios.asset.price', { code: assetCode })}
+          </Text>
+        </View>
         <MoneyText
           isUnitPrice
           variant="display"

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../../components/AmountText';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { getPurchaseTotal } from '../../../domain/portfolio/cashFlow';
@@ -36,30 +35,30 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }): ReactNode {
           <Icon size={20} {...iconProps} />
         </View>
       }
-      figures={
-        <View style={tw`w-full`}>
-          <MoneyText
-            variant="bodyStrong"
-            align="right"
-            value={getPurchaseTotal(purchase)}
-            currencyCode={priceCurrency}
-          />
-          <AmountText variant="detail" color="textSecondary" align="right">
-            {t('portfolios.asset.atPrice', {
-              price: formatUnitPrice(purchase.unitPrice, priceCurrency),
-            })}
-          </AmountText>
-        </View>
+      title={formatUnits(purchase.quantity, purchase.assetCode)}
+      amount={
+        <MoneyText
+          variant="bodyStrong"
+          align="right"
+          value={getPurchaseTotal(purchase)}
+          currencyCode={priceCurrency}
+        />
       }
-      note={purchase.note}
+      subtitle={t(`portfolios.asset.${side}`, { date: formatDate(purchase.date) })}
+      subtitleFigure={
+        <Text variant="detail" color="textSecondary">
+          {t('portfolios.asset.atPrice', {
+            price: formatUnitPrice(purchase.unitPrice, priceCurrency),
+          })}
+        </Text>
+      }
       onPress={() => navigation.navigate('PurchaseEditor', { portfolioId, purchaseId: id })}
     >
-      <AmountText variant="bodyStrong">
-        {formatUnits(purchase.quantity, purchase.assetCode)}
-      </AmountText>
-      <Text variant="detail" color="textSecondary">
-        {t(`portfolios.asset.${side}`, { date: formatDate(purchase.date) })}
-      </Text>
+      {!!purchase.note && (
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {purchase.note}
+        </Text>
+      )}
     </RecordRow>
   );
 }

@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../../components/AssetIcon';
 import { PremiumBadge } from '../../../components/Badge';
-import { Text } from '../../../components/Text';
 import type { Holding } from '../../../domain/portfolio/calculateHoldings';
 import { isHeld, type Ledger } from '../../../domain/portfolio/ledger';
 import { useFormatter } from '../../../providers/formatter';
-import { useTheme } from '../../../providers/theme';
 import { useOpenPaywall } from '../../../providers/useOpenPaywall';
 import { ChangeFigure } from '../ChangeFigure';
 import { LastCloseNote } from '../LastCloseNote';
@@ -26,7 +24,6 @@ export function HoldingRow({ holding, valuation, onPress }: HoldingRowProps): Re
   const { assetCode, avgPrice, quantity, value } = holding;
   const { currencyCode } = valuation.context;
   const { t } = useTranslation();
-  const { tw } = useTheme();
   const { formatAssetName, formatUnitPrice } = useFormatter();
   const formatUnits = useFormatUnits();
   const units = formatUnits(quantity, assetCode);
@@ -35,34 +32,26 @@ export function HoldingRow({ holding, valuation, onPress }: HoldingRowProps): Re
   return (
     <RecordRow
       icon={<AssetIcon code={assetCode} />}
-      figures={
-        <>
-          {isHeld(holding) && (
-            <MoneyText
-              variant="bodyStrong"
-              align="right"
-              value={value}
-              currencyCode={currencyCode}
-              style={tw`w-full`}
-            />
-          )}
-          <ChangeFigure
-            change={profit && { amount: profit, percentage: null }}
-            valuation={valuation}
-          />
-        </>
+      title={formatAssetName(assetCode)}
+      amount={
+        <MoneyText variant="bodyStrong" align="right" value={value} currencyCode={currencyCode} />
       }
-      onPress={onPress}
-    >
-      <Text variant="bodyStrong">{formatAssetName(assetCode)}</Text>
-      <Text variant="detail" color="textSecondary">
-        {avgPrice
+      subtitle={
+        avgPrice
           ? t('portfolios.detail.quantityAtPrice', {
               quantity: units,
               price: formatUnitPrice(avgPrice, currencyCode),
             })
-          : units}
-      </Text>
+          : units
+      }
+      subtitleFigure={
+        <ChangeFigure
+          change={profit && { amount: profit, percentage: null }}
+          valuation={valuation}
+        />
+      }
+      onPress={onPress}
+    >
       <LastCloseNote holding={holding} />
     </RecordRow>
   );
@@ -81,13 +70,10 @@ export function LockedHoldingRow({ ledger, onUnlock }: LockedHoldingRowProps): R
   return (
     <RecordRow
       icon={<AssetIcon code={assetCode} />}
-      figures={<PremiumBadge />}
+      title={formatAssetName(assetCode)}
+      subtitle={formatUnits(quantity, assetCode)}
+      accessory={<PremiumBadge />}
       onPress={() => openPaywall({ kind: 'asset', assetCode }, onUnlock)}
-    >
-      <Text variant="bodyStrong">{formatAssetName(assetCode)}</Text>
-      <Text variant="detail" color="textSecondary">
-        {formatUnits(quantity, assetCode)}
-      </Text>
-    </RecordRow>
+    />
   );
 }

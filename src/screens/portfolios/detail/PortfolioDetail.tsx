@@ -2,19 +2,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListCard } from '../../../components/ListRow';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Skeleton } from '../../../components/Skeleton';
 import { useAppNavigation } from '../../../providers/navigation';
 import { useTheme } from '../../../providers/theme';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
+import { ChangeRows } from '../ChangeRows';
 import { CostNotice } from '../CostNotice';
 import { RefreshableList } from '../RefreshableList';
 import { SectionHeading } from '../SectionHeading';
 import { TotalNotices } from '../TotalNotices';
 import { usePortfolioFigures } from '../usePortfolioFigures';
 import { AllocationCard } from './AllocationCard';
-import { ChangeRows } from '../ChangeRows';
-import { ListCard } from '../../../components/ListRow';
 import { HoldingRow, LockedHoldingRow } from './HoldingRow';
 import { LockedCurrencyNotice } from './LockedCurrencyNotice';
 import { PortfolioTotal } from './PortfolioTotal';
@@ -27,6 +27,7 @@ export function PortfolioDetail({ portfolio }: { portfolio: LoadedPortfolio }): 
   const navigation = useAppNavigation();
   const figures = usePortfolioFigures(portfolio.ledgers, portfolio.displayCurrency);
   const items = useHoldingListItems(figures);
+  const hasFigures = figures.ledgers.length > 0;
 
   function renderItem({ item }: { item: HoldingListItem }): ReactElement {
     if (item.type === 'heading') {
@@ -67,14 +68,7 @@ export function PortfolioDetail({ portfolio }: { portfolio: LoadedPortfolio }): 
           <TotalNotices figures={figures} />
           <LockedCurrencyNotice currencyCode={portfolio.displayCurrency} />
           <CostNotice figures={figures} />
-          {figures.ledgers.length > 0 && (
-            <>
-              <ValueChart figures={figures} />
-              <ListCard>
-                <ChangeRows figures={figures} />
-              </ListCard>
-            </>
-          )}
+          {hasFigures && <ValueChart figures={figures} />}
           {figures.holdings ? (
             <AllocationCard holdings={figures.holdings} />
           ) : (
@@ -82,6 +76,14 @@ export function PortfolioDetail({ portfolio }: { portfolio: LoadedPortfolio }): 
           )}
         </View>
       }
+      ListFooterComponent={
+        hasFigures ? (
+          <ListCard>
+            <ChangeRows figures={figures} />
+          </ListCard>
+        ) : null
+      }
+      ListFooterComponentStyle={tw`pt-3`}
     />
   );
 }

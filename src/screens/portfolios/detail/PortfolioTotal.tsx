@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Text } from '../../../components/Text';
 import { isHeld } from '../../../domain/portfolio/ledger';
 import { calculateTotalProfit } from '../../../domain/portfolio/totals';
 import { useTheme } from '../../../providers/theme';
@@ -21,6 +22,7 @@ export function PortfolioTotal({ portfolio, figures }: PortfolioTotalProps): Rea
   const { t } = useTranslation();
   const { tw } = useTheme();
   const profit = holdings && calculateTotalProfit(holdings).unrealized;
+  const isProfitUnavailable = !profit && valuation.status !== 'loading';
   const suffix = t(
     profit?.amount.isLessThan(0) ? 'portfolios.detail.loss' : 'portfolios.detail.profit',
   );
@@ -33,8 +35,14 @@ export function PortfolioTotal({ portfolio, figures }: PortfolioTotalProps): Rea
           value={total.value}
           currencyCode={valuation.context.currencyCode}
         />
-        {ledgers.some(isHeld) && (
-          <ChangeFigure change={profit} valuation={valuation} suffix={suffix} />
+        {isProfitUnavailable ? (
+          <Text variant="label" color="textSecondary">
+            {t('portfolios.detail.profitUnavailable')}
+          </Text>
+        ) : (
+          ledgers.some(isHeld) && (
+            <ChangeFigure change={profit} valuation={valuation} suffix={suffix} />
+          )
         )}
       </View>
       <PortfolioMenuButton

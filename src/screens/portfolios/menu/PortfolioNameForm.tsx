@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,6 +11,7 @@ import {
   normalizePortfolioName,
 } from '../../../domain/portfolio/portfolioName';
 import { MAX_PORTFOLIO_NAME_LENGTH } from '../../../domain/portfolio/purchase';
+import { TRANSITION_DURATION_MS } from '../../../theme/theme';
 import { usePortfolios } from '../usePortfolios';
 
 interface PortfolioNameFormProps {
@@ -37,11 +38,12 @@ export function PortfolioNameForm({
       context.addIssue(t(`portfolios.name.errors.${error}`, { limit: MAX_PORTFOLIO_NAME_LENGTH }));
     }),
   });
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { name: currentName },
     resolver: zodResolver(schema),
   });
   const { field, fieldState } = useController({ control, name: 'name' });
+  const { ref, value, onChange } = field;
   const { errors, isSubmitting } = formState;
   const submitName = handleSubmit(({ name }) =>
     onSubmit(normalizePortfolioName(name)).catch(() =>
@@ -49,16 +51,22 @@ export function PortfolioNameForm({
     ),
   );
 
+  // `autoFocus` would scroll to the field while its sheet is still below the screen.
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus('name'), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [setFocus]);
+
   return (
     <>
       <TextField
+        ref={ref}
         label={t('portfolios.name.label')}
         placeholder={t('portfolios.name.placeholder')}
-        autoFocus
         enterKeyHint="done"
-        value={field.value}
+        value={value}
         error={fieldState.error?.message}
-        onChangeText={field.onChange}
+        onChangeText={onChange}
         onSubmitEditing={isSubmitting ? undefined : submitName}
       />
       {errors.root?.message && <Banner tone="error" message={errors.root.message} />}
