@@ -1,10 +1,14 @@
 import { addCalendarDays } from '../src/domain/time/calendarDate';
 
-/** Returns one close per item of `prices`, on consecutive days from `startDate`. */
+/** Returns one chart point per item of `values`, on consecutive days from `startDate`. */
+export function createDailyPoints(startDate, values) {
+  return values.map((value, index) => ({ date: addCalendarDays(startDate, index), value }));
+}
+
 export function createDailyCloses(startDate, prices) {
-  return prices.map((price, index) => ({
-    date: addCalendarDays(startDate, index),
-    close: String(price),
+  return createDailyPoints(startDate, prices).map(({ date, value }) => ({
+    date,
+    close: String(value),
   }));
 }
 

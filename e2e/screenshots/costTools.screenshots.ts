@@ -12,6 +12,8 @@ test('card fee', async ({ app, t, captureScreen }) => {
   await app.waitForRates();
   await app.pressKeys('150');
   await app.pressButton(t('costTools.fee.chip'));
+  await captureScreen('fee-empty');
+
   await app.pressButton(t('costTools.fee.turnOn'));
   await captureScreen('fee-invalid');
 
@@ -19,7 +21,7 @@ test('card fee', async ({ app, t, captureScreen }) => {
   await app.pressButton(t('costTools.fee.turnOn'));
   await captureScreen('fee-on');
 
-  await app.pressButton(t('costTools.fee.activeChip', { percentage: '2.5%' }));
+  await app.pressButton(t('costTools.fee.included', { percentage: '2.5%' }));
   await captureScreen('fee-sheet');
 });
 

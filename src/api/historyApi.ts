@@ -1,3 +1,4 @@
+import { HttpStatusCode, isAxiosError } from 'axios';
 import { z } from 'zod';
 import { BASE_CODE } from '../domain/assets/asset';
 import type { Close } from '../domain/history/close';
@@ -21,4 +22,10 @@ export async function fetchCloses(
 ): Promise<Close[]> {
   const params = { asset: assetCode, quote: BASE_CODE, startDate };
   return replySchema.parse((await api.get('/history', { params })).data);
+}
+
+/** Returns whether an `error` of `fetchCloses` would recur for any other asset. */
+export function isServerUnavailable(error: unknown): boolean {
+  // The server replies 422 to an asset that it does not know.
+  return isAxiosError(error) && error.response?.status !== HttpStatusCode.UnprocessableEntity;
 }

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { fetchCloses } from '../api/historyApi';
+import { fetchCloses, isServerUnavailable } from '../api/historyApi';
 import { loadCloses, loadCoverages, saveDownload } from '../database/closeRepository';
 import type { ClosesByAssetCode } from '../domain/history/close';
 import { extendCoverage, getDownloadStartDate } from '../domain/history/closeCoverage';
@@ -62,16 +62,17 @@ export async function createHistoryStore(
     await saveDownload(database, assetCode, closes, newCoverage);
   }
 
-  /** Stops at the first failure, so that an unreachable server costs one timeout, not one per asset. */
   async function downloadIntervals(intervals: CloseInterval[]): Promise<HistoryStatus> {
-    let status: HistoryStatus = 'ready';
+    const errors: unknown[] = [];
     const downloads = intervals.map((interval) =>
       enqueueDownload(interval.assetCode, async () => {
-        if (status === 'ready') await downloadInterval(interval).catch(() => (status = 'failed'));
+        // An unreachable server costs one timeout, not one per asset.
+        if (errors.some(isServerUnavailable)) return;
+        await downloadInterval(interval).catch((error) => errors.push(error));
       }),
     );
     await Promise.all(downloads);
-    return status;
+    return errors.length === 0 ? 'ready' : 'failed';
   }
 
   return createStore<HistoryState>(() => ({

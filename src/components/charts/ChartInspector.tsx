@@ -11,7 +11,8 @@ import type { ChartContent } from './ChartContent';
 import { TrendDot, useTrendColor } from './trend';
 import type { ChartLayout } from './useChartLayout';
 
-const ACTIVATION_DISTANCE = 6;
+const DRAG_OFFSETS: [number, number] = [-6, 6];
+const SCROLL_OFFSETS: [number, number] = [-10, 10];
 const LONG_PRESS_DURATION_MS = 200;
 const TOOLTIP_GAP = 10;
 
@@ -42,9 +43,8 @@ export function ChartInspector({ content, layout }: ChartInspectorProps): ReactN
         .onStart((event) => setTouchX(event.x))
         .onUpdate((event) => setTouchX(event.x))
         .onEnd(() => setTouchX(null));
-    const thresholds: [number, number] = [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE];
     return Gesture.Race(
-      createPan().activeOffsetX(thresholds).failOffsetY(thresholds).withTestId('chart-drag'),
+      createPan().activeOffsetX(DRAG_OFFSETS).failOffsetY(SCROLL_OFFSETS).withTestId('chart-drag'),
       createPan().activateAfterLongPress(LONG_PRESS_DURATION_MS),
     );
   }, []);

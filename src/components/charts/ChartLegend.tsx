@@ -32,7 +32,7 @@ export function ChartLegend({
   if (lineKinds.length + markerKinds.length === 0) return null;
 
   return (
-    <View style={tw`flex-row flex-wrap gap-x-4 gap-y-1 pl-1.5`}>
+    <View style={tw`flex-row flex-wrap gap-x-4 gap-y-1 pl-2`}>
       {lineKinds.map((kind) => {
         const { label } = content[`${kind}Line`]!;
         const { position } = lines[kind]!;

@@ -16,7 +16,7 @@ import {
 import { LINE_WIDTH, TrendDot, TrendGradient, useTrendColor } from './trend';
 import type { ChartLayout } from './useChartLayout';
 
-const MARKER_SIZE = 5;
+const MARKER_SIZE = 7;
 
 interface ChartPlotProps {
   plotData: PlotData;

@@ -4,9 +4,9 @@ import { ActivityIndicator, View } from 'react-native';
 import type { HistoryStatus } from '../../domain/history/closeRequest';
 import { MIN_CHART_POINT_COUNT } from '../../domain/history/timeSeries';
 import { useTheme } from '../../providers/theme';
-import { Skeleton } from '../Skeleton';
 import type { ChartContent } from './ChartContent';
 import { ChartFigure } from './ChartFigure';
+import { ChartSkeleton } from './ChartSkeleton';
 import { ChartPlaceholder, IncompleteChartNote } from './ChartStatus';
 import { useLayoutSize } from './useLayoutSize';
 
@@ -49,10 +49,8 @@ export function LineChart({
   return (
     <View onLayout={onLayout}>
       {status === 'loading' ? (
-        <View accessible role="progressbar" aria-label={t('charts.loading')}>
-          {/* The previous chart's height keeps the range control still while another range loads. */}
-          <Skeleton style={{ height: Math.max(height, size.height) }} />
-        </View>
+        // The previous chart's height keeps the range control still while another range loads.
+        <ChartSkeleton height={Math.max(height, size.height)} />
       ) : (
         <ChartPlaceholder status={status} minHeight={height} onRetry={onRetry} />
       )}

@@ -5,7 +5,7 @@ import { createChartScale } from '../../domain/charts/chartScale';
 import { downsamplePoints } from '../../domain/charts/downsamplePoints';
 import { getValueRange } from '../../domain/charts/valueAxis';
 import { type ChartPoint, MIN_CHART_POINT_COUNT } from '../../domain/history/timeSeries';
-import { Skeleton } from '../Skeleton';
+import { ChartSilhouette } from './ChartSkeleton';
 import { DOT_MARGIN, LINE_WIDTH, TrendDot, TrendGradient, useTrendColor } from './trend';
 import { type Size, useLayoutSize } from './useLayoutSize';
 
@@ -28,7 +28,7 @@ export function Sparkline({ points, isLoading = false, style }: SparklineProps):
   return (
     <View aria-hidden style={style} onLayout={onLayout}>
       {hasLine && size.width > 0 && <SparklinePath points={points} {...size} />}
-      {!hasLine && isLoading && <Skeleton style={StyleSheet.absoluteFill} />}
+      {!hasLine && isLoading && <ChartSilhouette />}
     </View>
   );
 }

@@ -7,13 +7,13 @@ import type { ChartPoint } from '../../domain/history/timeSeries';
 import { applySeparators } from '../../domain/money/numberFormat';
 import { useFormatter } from '../../providers/formatter';
 import { TEXT_STYLES } from '../../theme/typography';
-import { DOT_MARGIN } from './trend';
 import type { Size } from './useLayoutSize';
 
 export const MAX_LABEL_FONT_SCALE = 1.3;
 /** The upper bound of a caption's mean character width, in points. */
 const CHARACTER_WIDTH = 7.8;
 const LABEL_GAP = 12;
+const MARKER_MARGIN = 8;
 
 export interface ChartLayout extends Size {
   scale: ChartScale;
@@ -40,7 +40,7 @@ export function useChartLayout(
     const labelLength = Math.max(...labelledTicks.map((tick) => tick.label.length));
     const labelHeight = TEXT_STYLES.caption.lineHeight * fontScale;
     const scale = createChartScale(points, valueRange, {
-      left: DOT_MARGIN,
+      left: MARKER_MARGIN,
       right: width - labelLength * CHARACTER_WIDTH * fontScale - LABEL_GAP,
       top: LABEL_GAP,
       bottom: height - labelHeight - LABEL_GAP,

@@ -3,7 +3,7 @@ import { type ChartMarker, filterMarkersInRange } from './chartMarkers';
 import { downsamplePoints } from './downsamplePoints';
 import { getValueRange, type ValueRange } from './valueAxis';
 
-/** About one for every 1.5 points of a phone's width. */
+/** A 2-point line on a phone shows no finer detail. */
 const MAX_POINT_COUNT = 220;
 
 interface Overlays {

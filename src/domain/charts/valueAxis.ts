@@ -5,7 +5,7 @@ const MAX_SPAN_RATIO = 6;
 /** A narrower span, relative to the values, would magnify rounding noise into a trend. */
 const MIN_RELATIVE_SPAN = 0.001;
 const MAX_TICK_COUNT = 4;
-const TICK_STEP_FACTORS = [1, 2, 4, 5, 10, 20, 40];
+const TICK_STEP_FACTORS = [2, 2.5, 4, 5, 10, 20, 25, 40];
 const COMPACT_UNITS = [
   { name: 'trillion', exponent: 12 },
   { name: 'billion', exponent: 9 },

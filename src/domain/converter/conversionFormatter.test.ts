@@ -1,4 +1,5 @@
 import { createRatesPerUsd, getAsset } from '../../../test/factories';
+import { Decimal } from '../money/decimal';
 import { getLocaleNumberFormat, PLAIN_NUMBER_FORMAT } from '../money/numberFormat';
 import { createConversionFormatter } from './conversionFormatter';
 
@@ -6,13 +7,14 @@ function convertText(
   typedText,
   sourceCode,
   targetCode,
-  { carriedValue = '', numberFormat = PLAIN_NUMBER_FORMAT } = {},
+  { carriedValue = '', numberFormat = PLAIN_NUMBER_FORMAT, feeFactor } = {},
 ) {
   const formatConversion = createConversionFormatter({
     source: getAsset(sourceCode),
     targets: [getAsset(targetCode)],
     ratesPerUsd: createRatesPerUsd({ VND: 25000, IDR: 16000, CHF: 0.000012, PLN: 3, GBP: 0.015 }),
     numberFormat,
+    feeFactor,
   });
   return formatConversion({ carriedValue, typedText });
 }
@@ -51,4 +53,10 @@ it('shows the cap instead of a larger typed number', () => {
     isCapped: true,
     amountTextByCode: { USD: '1000000000000000.00' },
   });
+});
+
+it('applies feeFactor to the target and not to the source', () => {
+  const conversion = convertText('60+40', 'USD', 'MXN', { feeFactor: new Decimal('1.025') });
+
+  expect(conversion.amountTextByCode).toEqual({ USD: '100.00', MXN: '1752.75' });
 });

@@ -34,15 +34,16 @@ export function AmountCell({ row, variant, colors, style }: AmountCellProps): Re
   const { tw } = useTheme();
   const openPaywall = useOpenPaywall();
   const { selectSource } = useStoreActions('converter');
-  const { rates } = useConverterRates();
+  const { rates, past } = useConverterRates();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { code, state, amountText, expressionText, noteText } = row;
   const hasAmount = state === 'source' || state === 'target';
   const label = `${hasAmount ? amountText : t(PLACEHOLDER_LABEL_KEYS[state])} ${code}`;
 
   function handlePress(): void {
-    if (state === 'locked')
-      openPaywall({ kind: 'asset', assetCode: code }, () => selectSource(code));
+    // A locked row has no close loaded, so on a past date it has no value to carry when unlocked.
+    const onUnlock = past ? undefined : () => selectSource(code);
+    if (state === 'locked') openPaywall({ kind: 'asset', assetCode: code }, onUnlock);
     else selectSource(code, rates);
   }
 

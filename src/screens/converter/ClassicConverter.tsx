@@ -14,13 +14,13 @@ import { ConverterHeader } from './ConverterHeader';
 import { Keypad } from './Keypad';
 import { RateBar } from './RateBar';
 import { RatesBanner } from './RatesBanner';
-import { useHasPanelSpace } from './useHasPanelSpace';
+import { useIsShortWindow } from './useIsShortWindow';
 import { useSourcePair } from './useSourcePair';
 
 export function ClassicConverter(): ReactNode {
   const { tw } = useTheme();
   const isWide = useIsWideLayout();
-  const hasPanelSpace = useHasPanelSpace();
+  const isShort = useIsShortWindow();
   const { moveRow } = useStoreActions('converter');
   const rowCodes = useStoreState('converter', (state) => state.converter.rowCodes);
   const sourceCode = useStoreState('converter', (state) => state.converter.sourceCode);
@@ -42,7 +42,9 @@ export function ClassicConverter(): ReactNode {
       <View style={tw`flex-1 flex-row`}>
         <ScrollContent
           style={tw`flex-1`}
-          contentContainerStyle={isWide ? tw`max-w-full gap-4` : tw`gap-2 pb-0 pt-3`}
+          contentContainerStyle={
+            isWide ? tw`max-w-full gap-4` : tw`pb-0 ${isShort ? 'gap-1.5 pt-2' : 'gap-2 pt-3'}`
+          }
           refreshControl={<RateRefreshControl />}
         >
           <RatesBanner assetCodes={pair} />
@@ -52,8 +54,8 @@ export function ClassicConverter(): ReactNode {
         {isWide && (
           <View style={tw`w-[44%] gap-4 py-4 pr-4`}>
             <Keypad />
-            {sourcePair && hasPanelSpace && (
-              <View style={tw`h-[44%]`}>
+            {sourcePair && !isShort && (
+              <View style={tw`h-[40%]`}>
                 <PriceTablePanel pair={sourcePair} />
               </View>
             )}

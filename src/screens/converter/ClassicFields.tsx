@@ -9,6 +9,7 @@ import { useIsWideLayout, useTheme } from '../../providers/theme';
 import { AmountCell, type CellColors } from './AmountCell';
 import { CapNotice } from './CapNotice';
 import { useConversion } from './useConversion';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const CELL_COLORS: CellColors = { amount: 'text', expression: 'accent', menuIcon: 'textSecondary' };
 
@@ -16,6 +17,8 @@ export function ClassicFields({ pair }: { pair: [string, string] }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const isWide = useIsWideLayout();
+  const isShort = useIsShortWindow();
+  const phoneVariant = isShort ? 'title' : 'heading';
   const { replaceRow } = useStoreActions('converter');
   const { rows, isCapped } = useConversion(pair);
   const [editedCode, setEditedCode] = useState<string | null>(null);
@@ -29,10 +32,11 @@ export function ClassicFields({ pair }: { pair: [string, string] }): ReactNode {
             <CurrencyCard code={row.code} onPress={() => setEditedCode(row.code)} />
             <AmountCell
               row={row}
-              variant="heading"
+              variant={isWide ? 'display' : phoneVariant}
               colors={CELL_COLORS}
               style={tw.style(
-                'min-h-16.5 bg-card',
+                'bg-card',
+                isShort ? 'min-h-[57px]' : 'min-h-16.5',
                 row.state === 'source' ? 'border-2 border-brand' : 'border border-border p-px',
               )}
             />

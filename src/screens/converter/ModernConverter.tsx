@@ -15,7 +15,7 @@ import { Keypad } from './Keypad';
 import { ModernRows } from './ModernRows';
 import { RateBar } from './RateBar';
 import { RatesBanner } from './RatesBanner';
-import { useHasPanelSpace } from './useHasPanelSpace';
+import { useIsShortWindow } from './useIsShortWindow';
 import { useSourcePair } from './useSourcePair';
 
 export function ModernConverter(): ReactNode {
@@ -82,8 +82,8 @@ export function ModernConverter(): ReactNode {
 function PairPanels({ rowCodes }: { rowCodes: readonly string[] }): ReactNode {
   const { tw } = useTheme();
   const pair = useSourcePair(rowCodes);
-  const hasPanelSpace = useHasPanelSpace();
-  if (!pair || !hasPanelSpace) return null;
+  const isShort = useIsShortWindow();
+  if (!pair || isShort) return null;
 
   return (
     <View style={tw`h-[38%] flex-row py-4`}>

@@ -18,11 +18,8 @@ export function CardFeeChip(): ReactNode {
   return (
     <HeroChip
       icon="card-outline"
-      title={
-        cardFee
-          ? t('costTools.fee.activeChip', { percentage: cardFee.percentageText })
-          : t('costTools.fee.chip')
-      }
+      title={cardFee ? `+${cardFee.percentageText}` : t('costTools.fee.chip')}
+      aria-label={cardFee?.label}
       isActive={cardFee !== null}
       onPress={() => openCostTool({ kind: 'cardFee' })}
     />

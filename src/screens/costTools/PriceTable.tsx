@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useLayoutSize } from '../../components/charts/useLayoutSize';
 import type { CurrencyPair } from '../../domain/costTools/currencyPair';
 import { createPriceTable } from '../../domain/costTools/priceTable';
 import { UNAVAILABLE_TEXT } from '../../domain/money/formatAmount';
@@ -11,11 +12,22 @@ import { useFormatter } from '../../providers/formatter';
 import { useRatesPerUsd } from '../../providers/selectors';
 import { useTheme } from '../../providers/theme';
 
-export function PriceTable({ pair }: { pair: CurrencyPair }): ReactNode {
+// At a font scale of 1.
+const PANEL_HEADER_HEIGHT = 50;
+const PANEL_ROW_HEIGHT = 31;
+
+interface PriceTableProps {
+  pair: CurrencyPair;
+  /** Spreads this many rows over the parent's height. By default every row takes its own height. */
+  maxRowCount?: number;
+}
+
+export function PriceTable({ pair, maxRowCount }: PriceTableProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { formatAmount, formatQuantity } = useFormatter();
-  const rows = createPriceTable(pair, useRatesPerUsd());
+  const rows = createPriceTable(pair, useRatesPerUsd()).slice(0, maxRowCount);
+  const rowSize = maxRowCount === undefined ? 'py-2' : 'grow';
   const [baseCode, quoteCode] = pair;
 
   return (
@@ -32,7 +44,7 @@ export function PriceTable({ pair }: { pair: CurrencyPair }): ReactNode {
         <View
           key={baseAmount.toFixed()}
           accessible
-          style={tw`grow flex-row items-center gap-3 border-t border-border py-2`}
+          style={tw`flex-row items-center gap-3 border-t border-border ${rowSize}`}
         >
           <AmountText variant="body" style={tw`flex-1`}>
             {`${formatQuantity(baseAmount)} ${baseCode}`}
@@ -48,14 +60,17 @@ export function PriceTable({ pair }: { pair: CurrencyPair }): ReactNode {
   );
 }
 
-/** A `PriceTable` that fills the available height of a wide layout, and scrolls within it. */
+/** As many rows of a `PriceTable` as fit the available height of a wide layout. */
 export function PriceTablePanel({ pair }: { pair: CurrencyPair }): ReactNode {
   const { tw } = useTheme();
+  const [size, onLayout] = useLayoutSize();
+  const rowsHeight = size.height / useWindowDimensions().fontScale - PANEL_HEADER_HEIGHT;
   return (
-    <Card style={tw`flex-1 overflow-hidden p-0`}>
-      <ScrollView tabIndex={0} contentContainerStyle={tw`grow px-4 pb-1 pt-4`}>
-        <PriceTable pair={pair} />
-      </ScrollView>
+    <Card style={tw`flex-1 overflow-hidden pb-0.5`} onLayout={onLayout}>
+      <PriceTable
+        pair={pair}
+        maxRowCount={Math.max(Math.floor(rowsHeight / PANEL_ROW_HEIGHT), 1)}
+      />
     </Card>
   );
 }
