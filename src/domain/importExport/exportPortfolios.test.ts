@@ -37,7 +37,7 @@ describe('a CSV export', () => {
   it('has a BOM, CRLF and seven columns', () => {
     expect(exportPortfolios('csv', [PORTFOLIO], [PURCHASE])).toBe(
       '\ufeffportfolio,asset,quantity,unit_price,price_currency,date,note\r\n' +
-        'Отпуск,BTC,1.125,60000,USD,2025-01-06,\r\n',
+        'Отпуск,BTC,1.1250,60000,USD,2025-01-06,\r\n',
     );
   });
 
@@ -47,14 +47,33 @@ describe('a CSV export', () => {
     expect(csv).toMatch(/,note,fee\r\n.*,,1\.5\r\n$/);
   });
 
-  it.each(['=1+1', '+52 55', '-5%', '@home', '\t=1', '007', '1/2'])('marks %j as text', (text) => {
+  it.each([
+    '=1+1',
+    '+52 55',
+    '-5%',
+    '@home',
+    '\t=1',
+    '007',
+    '1/2',
+    '$5',
+    '(5)',
+    '5 ₽',
+    '5 PM',
+    'March 2025',
+    '5 янв',
+    'true',
+  ])('marks %j as text', (text) => {
     const csv = exportPortfolios(
       'csv',
       [{ ...PORTFOLIO, name: text }],
       [{ ...PURCHASE, note: text }],
     );
 
-    expect(csv).toContain(`\n'${text},BTC,1.125,60000,USD,2025-01-06,'${text}\r`);
+    expect(csv).toContain(`\n'${text},BTC,1.1250,60000,USD,2025-01-06,'${text}\r`);
+  });
+
+  it.each(['Order 12', 'March', 'Отпуск 2025'])('leaves %j unmarked', (note) => {
+    expect(exportPortfolios('csv', [PORTFOLIO], [{ ...PURCHASE, note }])).toContain(`,${note}\r`);
   });
 });
 

@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
+import type { Decimal } from '../money/decimal';
 import { groupBy } from '../portfolio/groupBy';
 import type { Portfolio, Purchase } from '../portfolio/purchase';
+import { AMBIGUOUS_DIGITS_PATTERN } from './cells/numberColumn';
 import { escapeText } from './cells/spreadsheetText';
 import { getColumnName, REQUIRED_FIELDS } from './columns';
 import type { FileFormat, ImportField } from './importTypes';
@@ -40,16 +42,22 @@ function formatCsv(portfolios: PortfolioWithPurchases[]): string {
       [
         nameCell,
         purchase.assetCode,
-        purchase.quantity.toFixed(),
-        purchase.unitPrice.toFixed(),
+        formatAmountCell(purchase.quantity),
+        formatAmountCell(purchase.unitPrice),
         purchase.priceCurrency,
         purchase.date,
         purchase.note && escapeText(purchase.note),
-        purchase.fee?.toFixed(),
+        purchase.fee && formatAmountCell(purchase.fee),
       ].slice(0, fields.length),
     );
   });
   return `${BYTE_ORDER_MARK}${Papa.unparse([fields.map(getColumnName), ...rows])}\r\n`;
+}
+
+/** Writes 1.125 as `1.1250`, because a spreadsheet set to Spain reads `1.125` as 1125. */
+function formatAmountCell(amount: Decimal): string {
+  const text = amount.toFixed();
+  return AMBIGUOUS_DIGITS_PATTERN.test(text) ? `${text}0` : text;
 }
 
 /** Amounts are strings, because most JSON readers round a number to 15 digits. */

@@ -1,4 +1,4 @@
-import { Decimal } from '../../money/decimal';
+import { Decimal, ONE } from '../../money/decimal';
 import { type DecimalSeparator, normalizeNumberText } from '../../money/separators';
 import type { CellCause } from '../importTypes';
 import { getUnitError } from './getUnitError';
@@ -16,7 +16,7 @@ export interface NumberColumn {
 export type NumberParser = (cell: string, assetCode: string) => Decimal | CellCause;
 
 /** The only form that is a different number with each decimal separator. */
-const AMBIGUOUS_DIGITS_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+export const AMBIGUOUS_DIGITS_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 
 function isAmbiguous(digits: string, column: NumberColumn): boolean {
   const separator = digits[digits.length - 4];
@@ -87,10 +87,12 @@ export function createNumberParser(column: NumberColumn): NumberParser {
     return column.getRangeError(value) ?? value;
   }
 
+  // A short decimal is within the limits of magnitude and precision: only its sign can be wrong.
+  const negativeValueError = column.getRangeError(ONE.negated());
+
   return (cell, assetCode) => {
     const value = isAmbiguous(cell, column) ? null : parseShortDecimal(cell);
     if (value === null) return parseFormattedNumber(cell, assetCode);
-    // A short decimal is within the limits of magnitude and precision: only its sign can be wrong.
-    return value.isNegative() ? (column.getRangeError(value) ?? value) : value;
+    return negativeValueError !== null && value.isNegative() ? negativeValueError : value;
   };
 }

@@ -68,7 +68,7 @@ function createOrderedParts(year: string, month: string, day: string): DateCellP
 }
 
 /** Returns 0 unless `token` is a number, or a month's name or abbreviation. */
-function getMonthNumber(token: string): number {
+export function getMonthNumber(token: string): number {
   if (isNumeric(token)) return Number(token);
   if (token.length < MIN_MONTH_NAME_LENGTH) return 0;
   return MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(token))) + 1;

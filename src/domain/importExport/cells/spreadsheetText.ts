@@ -1,9 +1,21 @@
-// A formula, or text that a spreadsheet would rewrite as a number or a date, such as `007` or
-// `1/2`. Leading apostrophes are skipped so that text which looks escaped is escaped again.
-const INTERPRETED_TEXT_PATTERN = /^'*(?:[=+\-@\s]|\d[\d.,:/%e+-]*$)/i;
+import { getMonthNumber } from './splitDateCell';
+
+// Leading apostrophes are skipped so that text which looks escaped is escaped again.
+const FORMULA_PATTERN = /^'*[=+\-@\s]/;
+const BOOLEAN_PATTERN = /^'*(?:true|false|verdadero|falso|истина|ложь)$/i;
+const WORD_PATTERN = /[a-zа-я]+/g;
+/** The words, other than months, that a spreadsheet accepts in a number, a price or a time. */
+const VALUE_WORDS = new Set('e t a p m am pm de г р руб usd mxn eur rub'.split(' '));
+
+/** Returns true for text such as `007`, `$5` or `March 2025`, which a spreadsheet rewrites. */
+function resemblesValue(text: string): boolean {
+  if (!/\d/.test(text)) return BOOLEAN_PATTERN.test(text);
+  const words = text.toLowerCase().match(WORD_PATTERN) ?? [];
+  return words.every((word) => VALUE_WORDS.has(word) || getMonthNumber(word) > 0);
+}
 
 function needsEscape(text: string): boolean {
-  return INTERPRETED_TEXT_PATTERN.test(text) || text !== text.trimEnd();
+  return FORMULA_PATTERN.test(text) || text !== text.trimEnd() || resemblesValue(text);
 }
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate, or an import would trim. */
