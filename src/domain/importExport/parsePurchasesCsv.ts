@@ -78,13 +78,14 @@ function getPurchaseRows(sheetRows: string[][], header: CsvHeader): TableRow[] {
   const headerText = header.cells.join('').trim();
   const rows: TableRow[] = [];
   sheetRows.forEach((cells, rowIndex) => {
-    if (rowIndex <= header.rowIndex || cells.every(isBlankCell)) return;
+    if (rowIndex <= header.rowIndex || isBlankRow(cells)) return;
     if (cells[1] === header.cells[1] && cells.join('').trim() === headerText) return;
     rows.push({ rowNumber: rowIndex + 1, cells });
   });
   return rows;
 }
 
-function isBlankCell(cell: string): boolean {
-  return cell.trim() === '';
+function isBlankRow(cells: string[]): boolean {
+  // The first cell decides almost every row.
+  return cells[0]?.trim() === '' && cells.join('').trim() === '';
 }

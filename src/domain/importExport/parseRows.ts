@@ -91,7 +91,8 @@ function createRowParser(
     const parsedDate = parseDate(getCell(row, indexes.date));
     if (typeof parsedDate === 'string') return rejectRow(row, 'date', parsedDate);
 
-    const note = decodeText(getCell(row, indexes.note)) || undefined;
+    const noteCell = getCell(row, indexes.note);
+    const note = (noteCell && decodeText(noteCell)) || undefined;
     const noteError = note && getNoteError(note);
     if (noteError) return rejectRow(row, 'note', noteError);
 
