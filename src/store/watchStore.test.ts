@@ -125,6 +125,15 @@ describe('messages from the watch', () => {
     expect(watch.getState().syncedAt).toBe(CURRENT_TIME.getTime());
   });
 
+  it('waits for a new acknowledgement after the watch is paired again', async () => {
+    const { setWatchControls, getStatus } = await startWatchSync();
+
+    await setWatchControls({ pairing: 'notPaired' });
+    await setWatchControls({ pairing: 'ready', sendOutcome: 'queued' });
+
+    expect(getStatus().kind).toBe('waiting');
+  });
+
   it.each([
     ['unset', 'granted', 'granted'],
     ['unset', 'denied', 'denied'],

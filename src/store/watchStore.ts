@@ -54,7 +54,8 @@ export async function createWatchStore(
 
   async function sendChangedPayload(): Promise<void> {
     const pairing = await watchBridge.getPairing();
-    store.setState({ pairing });
+    const isWatchRemoved = store.getState().pairing === 'ready' && pairing !== 'ready';
+    store.setState(isWatchRemoved ? { pairing, syncedAt: null } : { pairing });
     const input = pairing === 'ready' ? selectPayloadInput(stores) : null;
     if (input !== null && !shallow(input, sentInput)) {
       await watchBridge.sendPayload(createWatchPayload(input, clock.getCurrentTime()));
