@@ -97,6 +97,7 @@ const config: ExpoConfig = {
     './plugins/withDatabaseBackup',
     './plugins/withOptionalHardware',
     './plugins/withPhonePortraitLock',
+    './plugins/withoutFirebaseAutoInit',
     './plugins/withoutMlKitMetrics',
   ],
 };
