@@ -54,6 +54,7 @@ test('import, replace and undo', async ({ app, t, captureScreen }) => {
   await app.pressButton(t('importExport.write.start.purchases', { count: 5 }));
   await captureScreen('03-replace-confirmation');
   await app.pressButton(t('importExport.mode.replace'));
+  await app.getControl('button', t('importExport.undo.action')).waitFor();
   await captureScreen('04-imported');
   await app.pressButton(t('importExport.undo.action'));
   await captureScreen('05-undo-confirmation');
@@ -63,10 +64,12 @@ test('notices and failures', async ({ app, page, t, captureScreen }) => {
   await openImportExport(app, { setupSql: setupSql + FAIL_PURCHASE_INSERTS_SQL });
   await pickFile(app, RUSSIAN_FILE);
   await app.pressButton(t('importExport.write.start.purchases', { count: 3 }));
+  await page.getByText(t('importExport.write.failed')).waitFor();
   await captureScreen('06-locked-and-write-failed');
   await app.pressButton(t('common.back'));
   await app.setControls({ fileTransfer: { isFailing: true } });
   await app.pressButton(t('importExport.export.action', { format: 'JSON' }));
+  await page.getByText(t('importExport.export.failed')).waitFor();
   await captureScreen('07-export-failed');
   await page.getByRole('button', { name: t('importExport.export.scope') }).click();
   await captureScreen('08-export-scope');
@@ -81,8 +84,13 @@ test('invalid and large files', async ({ app, page, t, captureScreen }) => {
   await pickFile(app, createCsvFile(['BTC,1'], 'holdings.csv', 'asset,quantity'));
   await captureScreen('11-missing-columns');
   await pickFile(app, createLargeFile(5_000, 'BTX'), 'chooseAnotherFile');
+  const showMoreButton = app.getControl(
+    'button',
+    t('importExport.preview.showMore', { count: 4_997 }),
+  );
+  await showMoreButton.waitFor();
   await captureScreen('12-all-rejected');
-  await app.pressButton(t('importExport.preview.showMore', { count: 4_997 }));
+  await showMoreButton.click();
   await captureScreen('13-rejected-rows');
   await app.pressButton(t('common.close'));
   await pickFile(app, createLargeFile(50_000), 'chooseAnotherFile');

@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
 import type { PortfolioChange } from '../domain/importExport/planImport';
 import { deletePortfolio, incrementRevision, type PurchaseRow } from './portfolioRepository';
-import { deletePurchases } from './purchaseRepository';
+import { deletePurchases, PURCHASE_COLUMN_NAMES, selectJsonValues } from './purchaseRepository';
 import type { AppDatabase } from './schema';
 
 /** An import whose portfolios have not changed since. */
@@ -26,18 +25,7 @@ export interface ImportTables {
   replacedPurchases: PurchaseRow & { entryOrder: number; importId: string };
 }
 
-const COPIED_COLUMN_NAMES = [
-  'entryOrder',
-  'id',
-  'portfolioId',
-  'assetCode',
-  'quantity',
-  'unitPrice',
-  'priceCurrency',
-  'date',
-  'fee',
-  'note',
-] as const;
+const COPIED_COLUMN_NAMES = ['entryOrder', ...PURCHASE_COLUMN_NAMES] as const;
 
 /** Returns the newest import first. */
 export async function loadUndoableImports(database: AppDatabase): Promise<UndoableImport[]> {
@@ -80,7 +68,7 @@ export async function archivePurchases(
   const rows = transaction
     .selectFrom('purchases')
     .select(({ val }) => [val(importId).as('importId'), ...COPIED_COLUMN_NAMES])
-    .where('id', 'in', sql<string>`(SELECT value FROM json_each(${JSON.stringify(purchaseIds)}))`);
+    .where('id', 'in', selectJsonValues(purchaseIds));
   await transaction
     .insertInto('replacedPurchases')
     .columns(['importId', ...COPIED_COLUMN_NAMES])

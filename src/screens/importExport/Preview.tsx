@@ -5,6 +5,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import type { ImportPreview } from '../../domain/importExport/createImportPreview';
 import type { ImportMode } from '../../domain/importExport/planImport';
 import { useTier } from '../../providers/selectors';
+import { Divider } from './Divider';
 import { FileCard } from './FileCard';
 import { LockedRowsBanner } from './LockedRowsBanner';
 import { PreviewFooter } from './PreviewFooter';
@@ -52,6 +53,7 @@ export function Preview({ preview }: { preview: ImportPreview }): ReactNode {
           />
         ))}
       </ScrollContent>
+      <Divider />
       <PreviewFooter preview={preview} mode={mode} onChangeMode={setMode} />
       {openGroupName && (
         <RowListSheet

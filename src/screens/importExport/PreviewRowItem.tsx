@@ -30,11 +30,6 @@ export function PreviewRowItem({
   );
 }
 
-export function RowDivider(): ReactNode {
-  const { tw } = useTheme();
-  return <View style={tw`h-px bg-border`} />;
-}
-
 function RejectedRowContent({ row, format }: { row: RejectedRow; format: FileFormat }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();

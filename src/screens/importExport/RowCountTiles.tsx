@@ -22,31 +22,51 @@ interface RowCountTilesProps {
 }
 
 export function RowCountTiles({ groups, onSelect }: RowCountTilesProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      {ROW_GROUP_NAMES.map((name) => (
+        <RowCountTile
+          key={name}
+          name={name}
+          rowCount={groups[name].rowCount}
+          onPress={() => onSelect(name)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface RowCountTileProps {
+  name: RowGroupName;
+  rowCount: number;
+  onPress(): void;
+}
+
+function RowCountTile({ name, rowCount, onPress }: RowCountTileProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
-  return (
-    <View style={tw`flex-row flex-wrap gap-2.5`}>
-      {ROW_GROUP_NAMES.map((name) => {
-        const { rowCount } = groups[name];
-        const label = t(`importExport.preview.groups.${name}`);
-        return (
-          <Touchable
-            key={name}
-            aria-label={`${label}: ${rowCount}`}
-            disabled={rowCount === 0}
-            style={[tw`grow rounded-card bg-surfaceMuted py-2.5 pl-2.5 pr-1`, { flexBasis }]}
-            onPress={() => onSelect(name)}
-          >
-            <AmountText variant="heading" color={rowCount > 0 ? COUNT_COLORS[name] : 'text'}>
-              {String(rowCount)}
-            </AmountText>
-            <Text variant="detail" color={rowCount > 0 ? 'textSecondary' : 'text'}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+  const style = tw.style('grow rounded-card bg-surfaceMuted py-2.5 pl-2.5 pr-1', { flexBasis });
+  const label = t(`importExport.preview.groups.${name}`);
+  const content = (
+    <>
+      <AmountText variant="heading" color={rowCount > 0 ? COUNT_COLORS[name] : 'textSecondary'}>
+        {String(rowCount)}
+      </AmountText>
+      <Text variant="detail" color="textSecondary">
+        {label}
+      </Text>
+    </>
+  );
+
+  return rowCount > 0 ? (
+    <Touchable aria-label={`${label}: ${rowCount}`} style={style} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={style}>
+      {content}
     </View>
   );
 }

@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Sheet } from '../../components/sheets/Sheet';
 import type { FileFormat } from '../../domain/importExport/importTypes';
 import { useTheme } from '../../providers/theme';
+import { Divider } from './Divider';
 import { LockedRowsBanner } from './LockedRowsBanner';
-import { PreviewRowItem, RowDivider } from './PreviewRowItem';
+import { PreviewRowItem } from './PreviewRowItem';
 import type { PreviewRow, RowGroup, RowGroupName } from './rowGroups';
 
 interface RowListSheetProps {
@@ -30,7 +31,7 @@ export function RowListSheet({ name, group, format, onClose }: RowListSheetProps
         )}
         initialNumToRender={14}
         windowSize={7}
-        ItemSeparatorComponent={RowDivider}
+        ItemSeparatorComponent={Divider}
         ListHeaderComponent={<LockedRowsBanner count={group.rowCount - group.visibleRows.length} />}
         contentContainerStyle={tw.style('px-4', { paddingBottom: insets.bottom + 16 })}
       />

@@ -4,7 +4,8 @@ import { Card } from '../../components/Card';
 import { TextLink } from '../../components/TextLink';
 import type { FileFormat } from '../../domain/importExport/importTypes';
 import { useTheme } from '../../providers/theme';
-import { PreviewRowItem, RowDivider } from './PreviewRowItem';
+import { Divider } from './Divider';
+import { PreviewRowItem } from './PreviewRowItem';
 import type { PreviewRow } from './rowGroups';
 
 const SAMPLE_ROW_COUNT = 3;
@@ -26,7 +27,7 @@ export function RowSampleCard({ rows, format, onShowAll }: RowSampleCardProps): 
     <Card style={tw`py-0.5`}>
       {rows.slice(0, SAMPLE_ROW_COUNT).map((row, index) => (
         <Fragment key={row.rowNumber}>
-          {index > 0 && <RowDivider />}
+          {index > 0 && <Divider />}
           <PreviewRowItem row={row} format={format} />
         </Fragment>
       ))}

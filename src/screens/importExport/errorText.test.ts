@@ -1,3 +1,8 @@
+import {
+  findColumnIndexes,
+  getColumnName,
+  REQUIRED_FIELDS,
+} from '../../domain/importExport/columns';
 import { Decimal } from '../../domain/money/decimal';
 import { createI18n } from '../../locales/createI18n';
 import { createDateFormatter } from '../../locales/dateFormatter';
@@ -14,12 +19,20 @@ describe('describeFileError', () => {
   it.each([
     [{ cause: 'tooManyRows' }, '50000 rows'],
     [{ cause: 'notUtf8' }, '“CSV UTF-8”'],
-    [{ cause: 'missingColumns', columnNames: ['asset', 'date'] }, 'asset, date'],
+    [{ cause: 'missingColumns', columnNames: ['asset', 'date'] }, 'Asset, Date'],
     [{ cause: 'duplicateColumn', columnName: 'Price' }, '“Price”'],
     [{ cause: 'invalidQuote', rowNumber: 12 }, 'row 12'],
     [{ cause: 'invalidPortfolio', portfolioNumber: 3 }, 'Item 3'],
   ])('describes %j with %s', (error, expected) => {
     expect(describeFileError(error, t).message).toContain(expected);
+  });
+
+  it.each(['en', 'es', 'ru'])('names missing columns with accepted headers in %s', (language) => {
+    const error = { cause: 'missingColumns', columnNames: REQUIRED_FIELDS.map(getColumnName) };
+
+    const [, headerRow] = describeFileError(error, createI18n(language).t).message.split(':');
+
+    expect(Object.keys(findColumnIndexes(headerRow.split(',')))).toEqual(REQUIRED_FIELDS);
   });
 });
 

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { getColumnName, REQUIRED_FIELDS } from '../../domain/importExport/columns';
 import {
   type FileError,
   type FileFormat,
@@ -24,11 +25,19 @@ export function describeFileError(error: FileError, t: TFunction): ErrorText {
     title: t(`importExport.fileErrors.${error.cause}.title`),
     message: t(`importExport.fileErrors.${error.cause}.message`, {
       ...error,
-      columnNames: error.cause === 'missingColumns' ? error.columnNames.join(', ') : '',
+      columnNames:
+        error.cause === 'missingColumns' ? translateColumnNames(error.columnNames, t) : '',
       maxMegabytes: MAX_IMPORT_BYTE_COUNT / BYTES_PER_MEGABYTE,
       maxRowCount: MAX_IMPORT_ROW_COUNT,
     }),
   };
+}
+
+/** Each required field's label is also an accepted header. */
+function translateColumnNames(columnNames: string[], t: TFunction): string {
+  return REQUIRED_FIELDS.filter((field) => columnNames.includes(getColumnName(field)))
+    .map((field) => t(`importExport.fields.${field}`))
+    .join(', ');
 }
 
 export function describeRejectedRow(
