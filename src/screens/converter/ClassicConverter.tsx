@@ -6,8 +6,8 @@ import { getClassicPair } from '../../domain/converter/converterRows';
 import { useStoreActions, useStoreState } from '../../providers/stores';
 import { useIsWideLayout, useTheme } from '../../providers/theme';
 import { ConverterRatesProvider } from '../costTools/ConverterRatesProvider';
+import { PairPanels, SIDE_COLUMN_WIDTH } from '../costTools/PairPanels';
 import { PairTrend } from '../costTools/PairTrend';
-import { PriceTablePanel } from '../costTools/PriceTable';
 import { BottomKeypad } from './BottomKeypad';
 import { ClassicFields } from './ClassicFields';
 import { ConverterHeader } from './ConverterHeader';
@@ -26,6 +26,8 @@ export function ClassicConverter(): ReactNode {
   const sourceCode = useStoreState('converter', (state) => state.converter.sourceCode);
   const pair = useMemo(() => getClassicPair(rowCodes, sourceCode), [rowCodes, sourceCode]);
   const sourcePair = useSourcePair(pair);
+  const hasPanels = isWide && !isShort && sourcePair !== null;
+  const spacing = isShort ? 'gap-1.5 pt-2' : 'gap-2 pt-3';
 
   // As the first two rows, the pair stays the same whichever field becomes the source.
   useEffect(() => {
@@ -39,29 +41,23 @@ export function ClassicConverter(): ReactNode {
           <RateBar assetCodes={pair} />
         </View>
       </ConverterHeader>
-      <View style={tw`flex-1 flex-row`}>
+      <View style={tw.style('flex-4 flex-row', isWide && (hasPanels ? 'max-h-88' : 'pb-2'))}>
         <ScrollContent
           style={tw`flex-1`}
-          contentContainerStyle={
-            isWide ? tw`max-w-full gap-4` : tw`pb-0 ${isShort ? 'gap-1.5 pt-2' : 'gap-2 pt-3'}`
-          }
+          contentContainerStyle={tw`max-w-full pb-0 ${spacing}`}
           refreshControl={<RateRefreshControl />}
         >
           <RatesBanner assetCodes={pair} />
           <ClassicFields pair={pair} />
-          {sourcePair && <PairTrend pair={sourcePair} />}
+          {sourcePair && !hasPanels && <PairTrend pair={sourcePair} />}
         </ScrollContent>
         {isWide && (
-          <View style={tw`w-[44%] gap-4 py-4 pr-4`}>
+          <View style={[tw`pr-4 ${spacing}`, { width: SIDE_COLUMN_WIDTH }]}>
             <Keypad />
-            {sourcePair && !isShort && (
-              <View style={tw`h-[40%]`}>
-                <PriceTablePanel pair={sourcePair} />
-              </View>
-            )}
           </View>
         )}
       </View>
+      {hasPanels && <PairPanels pair={sourcePair} />}
       {!isWide && <BottomKeypad />}
     </ConverterRatesProvider>
   );

@@ -13,12 +13,20 @@ import { useIsShortWindow } from './useIsShortWindow';
 
 const CELL_COLORS: CellColors = { amount: 'text', expression: 'accent', menuIcon: 'textSecondary' };
 
+/** `minHeight` has room for an expression, so that typing one does not resize the field. */
+const FIELD_SIZES = {
+  short: { variant: 'title', minHeight: 57 },
+  phone: { variant: 'heading', minHeight: 65 },
+  wide: { variant: 'display', minHeight: 79 },
+} as const;
+
 export function ClassicFields({ pair }: { pair: [string, string] }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const isWide = useIsWideLayout();
   const isShort = useIsShortWindow();
-  const phoneVariant = isShort ? 'title' : 'heading';
+  const fullSize = isWide ? FIELD_SIZES.wide : FIELD_SIZES.phone;
+  const { variant, minHeight } = isShort ? FIELD_SIZES.short : fullSize;
   const { replaceRow } = useStoreActions('converter');
   const { rows, isCapped } = useConversion(pair);
   const [editedCode, setEditedCode] = useState<string | null>(null);
@@ -26,17 +34,17 @@ export function ClassicFields({ pair }: { pair: [string, string] }): ReactNode {
   return (
     <>
       {isCapped && <CapNotice />}
-      <View style={tw.style('gap-2.5', isWide ? 'min-h-52' : 'grow')}>
+      <View style={tw`grow gap-2.5`}>
         {rows.map((row) => (
           <View key={row.code} style={tw`grow flex-row gap-2.5`}>
             <CurrencyCard code={row.code} onPress={() => setEditedCode(row.code)} />
             <AmountCell
               row={row}
-              variant={isWide ? 'display' : phoneVariant}
+              variant={variant}
               colors={CELL_COLORS}
               style={tw.style(
                 'bg-card',
-                isShort ? 'min-h-[57px]' : 'min-h-16.5',
+                { minHeight },
                 row.state === 'source' ? 'border-2 border-brand' : 'border border-border p-px',
               )}
             />

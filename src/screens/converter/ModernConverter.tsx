@@ -7,8 +7,7 @@ import { AssetPickerSheet } from '../../components/assetPicker/AssetPickerSheet'
 import { useStoreActions, useStoreState } from '../../providers/stores';
 import { useIsWideLayout, useTheme } from '../../providers/theme';
 import { ConverterRatesProvider } from '../costTools/ConverterRatesProvider';
-import { PairTrend } from '../costTools/PairTrend';
-import { PriceTablePanel } from '../costTools/PriceTable';
+import { PairPanels, SIDE_COLUMN_WIDTH } from '../costTools/PairPanels';
 import { BottomKeypad } from './BottomKeypad';
 import { ConverterHeader } from './ConverterHeader';
 import { Keypad } from './Keypad';
@@ -22,8 +21,10 @@ export function ModernConverter(): ReactNode {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
   const isWide = useIsWideLayout();
+  const isShort = useIsShortWindow();
   const { addRow } = useStoreActions('converter');
   const rowCodes = useStoreState('converter', (state) => state.converter.rowCodes);
+  const sourcePair = useSourcePair(rowCodes);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const scrollView = useRef<ScrollView>(null);
   const previousRowCount = useRef(rowCodes.length);
@@ -36,7 +37,7 @@ export function ModernConverter(): ReactNode {
   return (
     <ConverterRatesProvider rowCodes={rowCodes}>
       <ConverterHeader
-        style={tw`flex-1`}
+        style={tw`flex-5`}
         action={
           <HeroButton
             icon="add"
@@ -59,7 +60,7 @@ export function ModernConverter(): ReactNode {
             <RateBar assetCodes={rowCodes} />
           </View>
           {isWide && (
-            <View style={tw`w-[44%] pb-4 pr-4`}>
+            <View style={[tw`pb-4 pr-4`, { width: SIDE_COLUMN_WIDTH }]}>
               <View style={tw`flex-1 rounded-sheet bg-background p-2`}>
                 <Keypad />
               </View>
@@ -67,7 +68,8 @@ export function ModernConverter(): ReactNode {
           )}
         </View>
       </ConverterHeader>
-      {isWide ? <PairPanels rowCodes={rowCodes} /> : <BottomKeypad />}
+      {isWide && !isShort && sourcePair && <PairPanels pair={sourcePair} />}
+      {!isWide && <BottomKeypad />}
       {isPickerOpen && (
         <AssetPickerSheet
           selectedCodes={rowCodes}
@@ -76,23 +78,5 @@ export function ModernConverter(): ReactNode {
         />
       )}
     </ConverterRatesProvider>
-  );
-}
-
-function PairPanels({ rowCodes }: { rowCodes: readonly string[] }): ReactNode {
-  const { tw } = useTheme();
-  const pair = useSourcePair(rowCodes);
-  const isShort = useIsShortWindow();
-  if (!pair || isShort) return null;
-
-  return (
-    <View style={tw`h-[38%] flex-row py-4`}>
-      <View style={tw`flex-1 px-4`}>
-        <PairTrend pair={pair} />
-      </View>
-      <View style={tw`w-[44%] pr-4`}>
-        <PriceTablePanel pair={pair} />
-      </View>
-    </View>
   );
 }

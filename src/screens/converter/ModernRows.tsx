@@ -22,7 +22,8 @@ const TARGET_COLORS: CellColors = {
 export function ModernRows({ rowCodes }: { rowCodes: readonly string[] }): ReactNode {
   const { tw } = useTheme();
   const fontScale = Math.max(useWindowDimensions().fontScale, 1);
-  const maxHeight = (useIsWideLayout() ? MAX_WIDE_ROW_HEIGHT : MAX_ROW_HEIGHT) * fontScale;
+  const isWide = useIsWideLayout();
+  const maxHeight = (isWide ? MAX_WIDE_ROW_HEIGHT : MAX_ROW_HEIGHT) * fontScale;
   const { rows, isCapped } = useConversion(rowCodes);
   return (
     <>
@@ -34,7 +35,7 @@ export function ModernRows({ rowCodes }: { rowCodes: readonly string[] }): React
             <RowCurrencyButton code={row.code} />
             <AmountCell
               row={row}
-              variant={isSource ? 'heading' : 'title'}
+              variant={isSource || isWide ? 'heading' : 'title'}
               colors={isSource ? SOURCE_COLORS : TARGET_COLORS}
               style={isSource ? tw`min-h-16 bg-darkCell` : tw`min-h-13.5 bg-cell`}
             />

@@ -13,15 +13,20 @@ import { getPairRate } from '../../domain/rates/convertAmount';
 import { useFormatter } from '../../providers/formatter';
 import { useRatesPerUsd } from '../../providers/selectors';
 import { useStoreState } from '../../providers/stores';
-import { useIsWideLayout, useTheme } from '../../providers/theme';
+import { useTheme } from '../../providers/theme';
 import { usePairSeries } from '../../providers/usePairSeries';
 import { useOpenCostTool } from './CostToolSheets';
 
-/** Today's rate and the week's sparkline: a row on phones, a card when wide. It opens the pair sheet. */
-export function PairTrend({ pair }: { pair: CurrencyPair }): ReactNode {
+interface PairTrendProps {
+  pair: CurrencyPair;
+  /** Fills the parent as a card, instead of taking one row. */
+  isCard?: boolean;
+}
+
+/** Today's rate and the week's sparkline. A tap opens the pair sheet. */
+export function PairTrend({ pair, isCard = false }: PairTrendProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const isWide = useIsWideLayout();
   const openCostTool = useOpenCostTool();
   const orientedPair = orientPair(pair, useRatesPerUsd());
   const rateText = useRateText(orientedPair);
@@ -32,13 +37,13 @@ export function PairTrend({ pair }: { pair: CurrencyPair }): ReactNode {
       accessibilityHint={t('costTools.pair.openHint')}
       style={tw.style(
         'gap-3',
-        isWide ? 'grow rounded-card border border-border bg-card p-4' : 'flex-row items-center',
+        isCard ? 'grow rounded-card border border-border bg-card p-4' : 'flex-row items-center',
       )}
       onPress={() => openCostTool({ kind: 'pair', pair })}
     >
-      <View style={tw.style('flex-row items-center', { 'flex-1': !isWide })}>
+      <View style={tw.style('flex-row items-center', { 'flex-1': !isCard })}>
         <View style={tw`flex-1`}>
-          <AmountText variant={isWide ? 'title' : 'bodyStrong'}>{rateText}</AmountText>
+          <AmountText variant={isCard ? 'title' : 'bodyStrong'}>{rateText}</AmountText>
           {series ? (
             <ChangeText change={series.change} suffix={t('costTools.pair.thisWeek')} />
           ) : (
@@ -47,17 +52,17 @@ export function PairTrend({ pair }: { pair: CurrencyPair }): ReactNode {
             </Text>
           )}
         </View>
-        {isWide && <Icon name="chevron-forward" size={20} color="textSecondary" />}
+        {isCard && <Icon name="chevron-forward" size={20} color="textSecondary" />}
       </View>
       {series || status === 'loading' ? (
         <Sparkline
           isLoading
           points={series?.points ?? []}
-          style={isWide ? tw`min-h-16 grow` : tw`h-11 w-28`}
+          style={isCard ? tw`min-h-16 grow` : tw`h-11 w-28`}
         />
       ) : (
-        <View style={tw.style('items-center justify-center', { grow: isWide })}>
-          <Icon name="analytics-outline" size={isWide ? 48 : 24} color="controlOutline" />
+        <View style={tw.style('items-center justify-center', { grow: isCard })}>
+          <Icon name="analytics-outline" size={isCard ? 48 : 24} color="controlOutline" />
         </View>
       )}
     </Touchable>

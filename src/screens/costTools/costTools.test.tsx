@@ -1,13 +1,23 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { PREMIUM_CONTROLS } from '../../../test/factories';
 import { createDailyCloses, createHistoryRoute } from '../../../test/historyRoute';
+import { createPortfolioSql } from '../../../test/portfolioSql';
 import {
   enterText,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
   restartApp,
   setControls,
 } from '../../../test/renderApp';
+
+// Metro evaluates a module when one of its exports is first read.
+const mockReadVictoryExport = jest.fn();
+jest.mock(
+  'victory-native',
+  () => new Proxy({}, { get: (_target, name) => mockReadVictoryExport(name) }),
+);
 
 // The current date is Friday 2027-01-08, and 1 USD is 17.1 MXN.
 const HISTORY_ROUTE = createHistoryRoute({
@@ -22,19 +32,20 @@ const CONVERTER = {
   rowCodes: ['USD', 'MXN', 'EUR'],
   sourceCode: 'USD',
 };
+const TABLET_WINDOW = { width: 1024, height: 768 };
 const CARD_FEE = { percentage: '2.5', isOn: true };
 
 function renderConverter({
   layout = 'modern',
   documents,
   historyRoute = HISTORY_ROUTE,
-  window,
+  ...options
 } = {}) {
   return renderApp({
     settings: { layout },
     documents: { converter: CONVERTER, ...documents },
     routes: { 'GET /history': historyRoute },
-    window,
+    ...options,
   });
 }
 
@@ -94,10 +105,22 @@ describe.each(['modern', 'classic'])('in the %s layout', (layout) => {
   });
 
   it("shows the week's change and the price table on a tablet", async () => {
-    await renderConverter({ layout, window: { width: 1024, height: 768 } });
+    await renderConverter({ layout, window: TABLET_WINDOW });
 
     expect(screen.getByText('▼ 14.50% this week')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Price table' })).toBeOnTheScreen();
+  });
+
+  it('does not evaluate Victory at launch', async () => {
+    await renderConverter({ layout, window: TABLET_WINDOW });
+
+    for (const view of screen.root.findAll(
+      ({ type, props }) => type === 'View' && props.onLayout,
+    )) {
+      fireEvent(view, 'layout', { nativeEvent: { layout: { width: 400, height: 200 } } });
+    }
+
+    expect(mockReadVictoryExport).not.toHaveBeenCalled();
   });
 });
 
@@ -219,6 +242,31 @@ describe('past date', () => {
     expect(serverConnection.getRequests('GET /history')).toMatchObject([
       { params: { asset: 'MXN' } },
     ]);
+  });
+});
+
+describe('with a card fee and a past date', () => {
+  it("a portfolio keeps today's market value", async () => {
+    const setupSql = createPortfolioSql([{ purchases: [{ assetCode: 'MXN', quantity: '1710' }] }]);
+    await renderConverter({ documents: { cardFee: CARD_FEE }, setupSql });
+    await pickPastDate('2027-01-05');
+
+    await openTab('Portfolios');
+
+    expect(await screen.findByRole('button', { name: /^Savings/ })).toHaveTextContent(/\$100\.00/);
+  });
+
+  it("the watch receives today's market rate", async () => {
+    const services = await renderConverter({
+      documents: { cardFee: CARD_FEE },
+      controls: PREMIUM_CONTROLS,
+    });
+    await pickPastDate('2027-01-05');
+
+    await setControls(services, { watchBridge: { pairing: 'ready' } });
+
+    const { currencies } = services.watchBridge.controls.getState().lastPayload;
+    expect(currencies.find(({ code }) => code === 'MXN').unitsPerUsd).toBe('17.1');
   });
 });
 
