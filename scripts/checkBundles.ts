@@ -14,6 +14,7 @@ execFileSync(
       ...process.env,
       ...OFFLINE_EXPO_ENVIRONMENT,
       EXPO_PUBLIC_API_URL: 'http://localhost:8000',
+      APPLE_TEAM_ID: 'TEAMID0000',
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   },
