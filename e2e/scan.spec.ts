@@ -8,9 +8,9 @@ test('a tap beside a price on a receipt selects it for the converter', async ({ 
   await expect(app.getControl('textbox', 'Amount')).toHaveValue('301.60');
   await app.pressButton('Change USD');
   await page.getByRole('radio', { name: /Mexican peso/ }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   const { x, y, height } = await page.getByText('$85.00').boundingBox();
-  await expect(page.getByRole('dialog')).toBeHidden();
   await page.mouse.click(x - 15, y + height / 2);
   await app.pressButton('Use in converter');
 
@@ -24,6 +24,7 @@ test.describe('in Mexico City', () => {
     await page.clock.setSystemTime('2027-01-08T23:30:00-06:00');
     const usage = { localDate: '2027-01-08', successCount: 5 };
     await app.launchApp({ documents: { scan: { usage } } });
+    await app.waitForRates();
     await app.openTab('Scan');
     await expect(page.getByText('0 of 5 scans left today')).toBeVisible();
 

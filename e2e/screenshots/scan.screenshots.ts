@@ -2,6 +2,7 @@ import { test } from '../support/fixtures';
 
 async function openViewfinder(app, { controls, ...options } = {}) {
   await app.launchApp({ controls: { camera: { permission: 'granted' }, ...controls }, ...options });
+  await app.waitForRates();
   await app.openTab('Scan');
 }
 
@@ -58,19 +59,20 @@ test('recognizer states', async ({ app, t, captureScreen }) => {
 });
 
 test('card fee while offline', async ({ app, captureScreen }) => {
-  await app.launchApp({
+  await openViewfinder(app, {
     documents: { cardFee: { percentage: '2.5', isOn: true }, scan: { dollarCode: 'MXN' } },
-    controls: { camera: { permission: 'granted' } },
   });
-  await app.waitForRates();
   await app.setControls({ networkMonitor: { isOnline: false } });
-  await app.openTab('Scan');
   await scanSample(app, 'mexicanReceipt');
   await captureScreen('result-card-fee-offline');
 });
 
-test('without rates', async ({ app, captureScreen }) => {
-  await openViewfinder(app, { controls: { networkMonitor: { isOnline: false } } });
-  await scanSample(app, 'dollarTag');
+test('without rates', async ({ app, t, captureScreen }) => {
+  await app.launchApp({ controls: { serverConnection: { mode: 'delay' } } });
+  await app.openTab('Scan');
+  await app.pressButton(t('scan.chooseImage'));
+  await captureScreen('result-rates-loading');
+
+  await app.setControls({ networkMonitor: { isOnline: false } });
   await captureScreen('result-no-rates');
 });

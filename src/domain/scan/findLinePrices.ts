@@ -58,7 +58,8 @@ function readPrice(text: string, startIndex: number, endIndex: number): LinePric
 
   const { mark, prefixLength, suffixLength } = findAdjacentCurrency(prefix, suffix);
   // With no currency, a scaled number is a count or a measure: `2 million`, `4K`, `5m`.
-  if ((scale && !mark) || (prefixLength === 0 && isSpecification(digits + suffix))) return null;
+  if (scale && !mark) return null;
+  if (prefixLength === 0 && suffix !== '' && isSpecification(digits + suffix)) return null;
 
   const evidence = mark
     ? 'currency'

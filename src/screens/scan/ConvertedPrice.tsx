@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { Banner } from '../../components/Banner';
+import { Skeleton } from '../../components/Skeleton';
 import { StaleRatesBanner } from '../../components/StaleRatesBanner';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -11,7 +12,7 @@ import { canUseAsset } from '../../domain/entitlement/tier';
 import { UNAVAILABLE_TEXT } from '../../domain/money/formatAmount';
 import { convertAmount, getPairRate } from '../../domain/rates/convertAmount';
 import { useFormatter } from '../../providers/formatter';
-import { useRatesPerUsd, useTier } from '../../providers/selectors';
+import { useIsOnline, useRatesPerUsd, useTier } from '../../providers/selectors';
 import { useStoreState } from '../../providers/stores';
 import { useTheme } from '../../providers/theme';
 import { useCardFee } from '../../providers/useCardFee';
@@ -20,14 +21,18 @@ import type { Conversion } from './Conversion';
 /** The converted amount, or the reason why there is none. */
 export function ConvertedPrice(conversion: Conversion): ReactNode {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const tier = useTier();
+  const isOnline = useIsOnline();
   const { requestRefresh } = useManualRefresh();
   const snapshot = useStoreState('rates', (state) => state.snapshot);
+  const hasRefreshFailed = useStoreState('rates', (state) => state.hasRefreshFailed);
   const { sourceCode, targetCode } = conversion;
 
   if (!canUseAsset(tier, sourceCode)) {
     return <Banner icon="lock-closed" message={t('scan.result.locked', { code: sourceCode })} />;
   }
+  if (snapshot === null && isOnline && !hasRefreshFailed) return <Skeleton style={tw`h-12 w-48`} />;
   if (snapshot === null) {
     return (
       <Banner

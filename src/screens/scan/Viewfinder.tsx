@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useServices } from '../../providers/services';
-import { useTheme } from '../../providers/theme';
+import { useIsWideLayout, useTheme } from '../../providers/theme';
 import type { CameraSession } from '../../services/camera/Camera';
 import { CaptureBar } from './CaptureBar';
 import { LimitNotice } from './LimitNotice';
@@ -62,9 +62,10 @@ export function Viewfinder({ controls }: { controls: CameraControls }): ReactNod
 function AimingGuide(): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isWide = useIsWideLayout();
   return (
     <View style={tw`flex-1 items-center justify-center gap-4 px-5`}>
-      <View style={tw`h-64 w-full max-w-120 shrink`}>
+      <View style={tw`w-full max-w-content shrink ${isWide ? 'h-90' : 'h-64'}`}>
         {CORNER_CLASSES.map((classes) => (
           <View key={classes} style={tw`absolute size-10 border-onDark ${classes}`} />
         ))}
