@@ -106,6 +106,8 @@ test('portfolios with history, then a lapse', async ({ app, page, t, captureScre
   await captureScreen('asset-locked');
   await app.pressButton(t('common.back'));
   await captureScreen('detail-locked');
+  await scrollToEnd(page);
+  await captureScreen('detail-locked-holdings');
 });
 
 test('long content', async ({ app, page, captureScreen }) => {

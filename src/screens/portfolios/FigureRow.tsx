@@ -9,12 +9,12 @@ export function FigureRow({ label, children }: { label: string; children: ReactN
   return (
     <View
       accessible
-      style={tw`flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border py-2.5`}
+      style={tw`flex-row flex-wrap items-center gap-x-3 border-t border-border py-2.5`}
     >
       <Text variant="detail" color="textSecondary" style={tw`py-0.5`}>
         {label}
       </Text>
-      {children}
+      <View style={tw`shrink grow items-end`}>{children}</View>
     </View>
   );
 }

@@ -11,13 +11,13 @@ export function DetailPane({ portfolio }: { portfolio: LoadedPortfolio }): React
   const { tw } = useTheme();
   return (
     <View style={tw`flex-1 border-l border-border`}>
-      <Text role="heading" variant="title" numberOfLines={2} style={tw`px-4 pb-1 pt-4`}>
-        {portfolio.name}
-      </Text>
-      <PortfolioDetail portfolio={portfolio} />
-      <View style={tw`px-4 pb-3 pt-2`}>
-        <AddPurchaseButton portfolioId={portfolio.id} />
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-3 px-4 pb-1 pt-4`}>
+        <Text role="heading" variant="title" style={tw`shrink`}>
+          {portfolio.name}
+        </Text>
+        <AddPurchaseButton portfolioId={portfolio.id} style={tw`min-h-touch rounded-field`} />
       </View>
+      <PortfolioDetail portfolio={portfolio} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StackScreen } from '../../../components/StackScreen';
 import { DiscardChangesGuard } from '../../../components/forms/DiscardChangesGuard';
+import { useTheme } from '../../../providers/theme';
 import { DeletePurchaseButton } from './DeletePurchaseButton';
 import { PurchaseFields } from './PurchaseFields';
 import { PurchaseFooter } from './PurchaseFooter';
@@ -13,6 +14,7 @@ import { type PurchaseEditorProps, usePurchaseForm } from './usePurchaseForm';
 export function PurchaseEditor(props: PurchaseEditorProps): ReactNode {
   const { editedPurchase } = props;
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const form = usePurchaseForm(props);
   const { isFinished, submitForm, requestDeletion } = usePurchaseActions(form, props);
   const side = useWatch({ control: form.control, name: 'side' });
@@ -23,7 +25,7 @@ export function PurchaseEditor(props: PurchaseEditorProps): ReactNode {
       exitAction="close"
       footer={<PurchaseFooter form={form} onSave={submitForm} />}
     >
-      <ScrollContent contentContainerStyle={{ paddingTop: 0 }} keyboardDismissMode="interactive">
+      <ScrollContent contentContainerStyle={tw`pt-0`} keyboardDismissMode="interactive">
         <PurchaseFields form={form} {...props} />
         {editedPurchase && (
           <DeletePurchaseButton purchase={editedPurchase} onConfirm={requestDeletion} />
