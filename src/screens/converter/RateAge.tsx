@@ -7,13 +7,14 @@ import { useManualRefresh } from '../../components/useManualRefresh';
 import { useRateStatus } from '../../components/useRateStatus';
 import { useTheme } from '../../providers/theme';
 
-/** The age of fresh rates. For stale ones, `StaleRatesBanner` shows the age instead. */
+/** Refreshes the rates, and shows their age unless `StaleRatesBanner` does. */
 export function RateAge({ assetCodes }: { assetCodes: readonly string[] }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { requestRefresh } = useManualRefresh();
   const status = useRateStatus(assetCodes);
-  if (status?.staleCause) return null;
+  const isStale = Boolean(status?.staleCause);
+  const ageText = status?.ageText ?? t('converter.rates.loading');
 
   return (
     <Touchable
@@ -21,9 +22,9 @@ export function RateAge({ assetCodes }: { assetCodes: readonly string[] }): Reac
       style={tw`shrink flex-row items-center gap-1.5`}
       onPress={requestRefresh}
     >
-      <Icon name="time-outline" size={16} color="onBrand" />
+      <Icon name={isStale ? 'refresh' : 'time-outline'} size={16} color="onBrand" />
       <Text variant="label" color="onBrand" style={tw`shrink`}>
-        {status?.ageText ?? t('converter.rates.loading')}
+        {isStale ? t('costTools.updateRates') : ageText}
       </Text>
     </Touchable>
   );

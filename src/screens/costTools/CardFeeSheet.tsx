@@ -50,7 +50,6 @@ function CardFeeForm({ onDone }: { onDone(): void }): ReactNode {
       <NumberField
         label={t('costTools.fee.fieldLabel')}
         value={text}
-        autoFocus={cardFee === null}
         suffix={<Text color="textSecondary">%</Text>}
         error={isSubmitted && !percentage ? t('costTools.fee.invalid', limits) : undefined}
         onChangeText={setText}
