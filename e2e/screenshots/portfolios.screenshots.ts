@@ -75,13 +75,6 @@ test('portfolios with history, then a lapse', async ({ app, page, t, captureScre
     controls: PREMIUM_CONTROLS,
   });
   await page.getByRole('button', { name: /^Trip.*%/ }).waitFor();
-  await captureScreen('list');
-  await app.pressButton(t('portfolios.optionsFor', TRIP));
-  await captureScreen('sheet-menu');
-  await app.pressButton(t('portfolios.menu.delete'));
-  await captureScreen('sheet-delete');
-  await app.pressButton(t('common.cancel'));
-
   await pressRow(page, /^Long term/);
   await captureScreen('detail');
   await scrollToEnd(page);
@@ -98,6 +91,14 @@ test('portfolios with history, then a lapse', async ({ app, page, t, captureScre
   await app.pressButton(t('common.discard.confirm'));
   await app.pressButton(t('common.back'));
   await app.pressButton(t('common.back'));
+
+  // After the detail, so that the tablet's pane finds its closes in the cache.
+  await captureScreen('list');
+  await app.pressButton(t('portfolios.optionsFor', TRIP));
+  await captureScreen('sheet-menu');
+  await app.pressButton(t('portfolios.menu.delete'));
+  await captureScreen('sheet-delete');
+  await app.pressButton(t('common.cancel'));
 
   await pressRow(page, /^Trip/);
   await pressRow(page, /500\sEUR/);

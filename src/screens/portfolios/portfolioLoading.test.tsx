@@ -11,6 +11,7 @@ import {
 } from '../../../test/renderApp';
 import { renderPortfolioDetail, renderPortfolios } from '../../../test/renderPortfolios';
 import * as closeRepository from '../../database/closeRepository';
+import * as purchaseRepository from '../../database/purchaseRepository';
 import * as marketData from '../../domain/history/marketData';
 
 const TEN_YEAR_CLOSES = {
@@ -23,6 +24,15 @@ const PURCHASES = [
 ];
 
 afterEach(() => jest.restoreAllMocks());
+
+it('shows a skeleton, and not the empty state, while the purchases are read', async () => {
+  jest.spyOn(purchaseRepository, 'loadPurchases').mockReturnValue(new Promise(() => {}));
+
+  await renderPortfolios([{ purchases: PURCHASES }]);
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(screen.queryByText('Create your first portfolio')).toBeNull();
+});
 
 it('downloads one month of closes for the list', async () => {
   const { serverConnection } = await renderPortfolios([{ purchases: PURCHASES }]);
