@@ -50,3 +50,16 @@ test('cancelling a 50,000-row import stores nothing', async ({ app, page }) => {
   await app.openTab('Portfolios');
   await expect(page.getByText('Create your first portfolio')).toBeVisible();
 });
+
+test('a list of 5,000 rejected rows renders more of them as it scrolls', async ({ app, page }) => {
+  await chooseFile(app, createUpload(createLargeFile(5_000, 'BTX')));
+  await app.pressButton('Rejected: 5000');
+  await page.getByText('Row 8 · Asset').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000);
+    expect(await page.getByText('Row 200 · Asset').count()).toBe(1);
+  }).toPass({ intervals: [100], timeout: 60_000 });
+
+  await expect(page.getByText('Row 50 · Asset')).toHaveCount(0);
+});
