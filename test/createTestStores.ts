@@ -10,7 +10,7 @@ export async function createTestStores(services) {
     services,
     installId,
     api: createApiClient(services.serverConnection, installId),
-    database: await openDatabase(services.database),
+    ...(await openDatabase(services.database)),
     reportSaveError: jest.fn(),
   });
 }

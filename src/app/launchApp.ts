@@ -14,8 +14,8 @@ export async function launchApp(services: Services, translator: i18n): Promise<S
     loadInstallId(services),
   ]);
   const stores = await createStores({
+    ...database,
     services,
-    database,
     installId,
     api: createApiClient(services.serverConnection, installId),
     reportSaveError: () => showToast(translator.t('common.saveFailed'), 'error'),

@@ -4,7 +4,7 @@ import { deserializeRule, type SerializedRule, serializeRule } from '../domain/a
 import { Decimal } from '../domain/money/decimal';
 import type { AppDatabase } from './schema';
 
-interface AlertRow
+export interface AlertRow
   extends SerializedRule, Omit<Alert, 'rule' | 'refRate' | 'lastFiredAt' | 'isTargetPassed'> {
   refRate: string | null;
   lastFiredAt: string | null;
@@ -25,7 +25,7 @@ export function serializeAlert({ rule, ...alert }: Alert): AlertRow {
   };
 }
 
-function deserializeAlert(row: AlertRow): Alert {
+export function deserializeAlert(row: AlertRow): Alert {
   return {
     id: row.id,
     serverId: row.serverId,
@@ -45,12 +45,6 @@ function isSameRow(row: AlertRow, storedRow: AlertRow | undefined): boolean {
   return columns.every((column) => row[column] === storedRow?.[column]);
 }
 
-/** Returns the alerts in entry order, including those whose deletion is pending. */
-export async function loadAlerts(database: AppDatabase): Promise<Alert[]> {
-  const rows = await database.selectFrom('alerts').selectAll().orderBy('entryOrder').execute();
-  return rows.map(deserializeAlert);
-}
-
 /** Writes how `alerts` differs from `storedAlerts` atomically. Resolves to false if it does not. */
 export async function saveAlertChanges(
   database: AppDatabase,
@@ -58,8 +52,8 @@ export async function saveAlertChanges(
   alerts: Alert[],
 ): Promise<boolean> {
   const storedRowsById = new Map(storedAlerts.map((alert) => [alert.id, serializeAlert(alert)]));
-  const keptIds = new Set(alerts.map(({ id }) => id));
-  const removedIds = [...storedRowsById.keys()].filter((id) => !keptIds.has(id));
+  const remainingIds = new Set(alerts.map(({ id }) => id));
+  const removedIds = [...storedRowsById.keys()].filter((id) => !remainingIds.has(id));
   const changedRows = alerts
     .map(serializeAlert)
     .filter((row) => !isSameRow(row, storedRowsById.get(row.id)));

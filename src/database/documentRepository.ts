@@ -1,8 +1,13 @@
 import type { AppDatabase } from './schema';
 
-/** Small JSON values that are always read and written whole, such as the settings. */
+/** A small JSON value that is always read and written whole, such as the settings. */
+export interface DocumentRow {
+  key: string;
+  json: string;
+}
+
 export interface DocumentTables {
-  documents: { key: string; json: string };
+  documents: DocumentRow;
 }
 
 export async function loadDocument<Value>(

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import type { CloseRequest, HistoryStatus } from '../domain/history/closeRequest';
 import type { MarketData } from '../domain/history/marketData';
 import type { CloseResult } from '../store/historyStore';
+import { waitForNextFrame } from '../store/waitForNextFrame';
 import { useIsOnline, useRatesPerUsd } from './selectors';
 import { useStoreActions, useStoreState } from './stores';
 import { useCurrentDate } from './useCurrentDate';
@@ -36,7 +37,10 @@ export function useCloses(request: CloseRequest | null): CloseQuery {
     const publishResult = (result: CloseResult): void => {
       if (isCurrent) setLastResult({ ...result, requestJson });
     };
-    void requestCloses(JSON.parse(requestJson), publishResult).then(publishResult);
+    // The screen draws its first frame before any close is read.
+    void waitForNextFrame()
+      .then(() => requestCloses(JSON.parse(requestJson), publishResult))
+      .then(publishResult);
     return () => {
       isCurrent = false;
     };

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../services/Unsubscribe';
 import type { AlertNotification } from '../services/push/Push';
 import type { StoreContext } from './StoreContext';
 import type { Stores } from './Stores';
-import { loadAlertCollection } from './alerts/alertCollection';
+import { createAlertCollection } from './alerts/alertCollection';
 import { type AlertSync, createAlertSync } from './alerts/alertSync';
 import { createPushRegistration } from './alerts/pushRegistration';
 import { startAlertListeners } from './alerts/startAlertListeners';
@@ -34,13 +34,13 @@ function listVisibleAlerts(alerts: Alert[]): Alert[] {
   return alerts.filter(({ pendingChange }) => pendingChange !== 'delete').reverse();
 }
 
-export async function createAlertStore(
+export function createAlertStore(
   context: StoreContext,
   stores: Pick<Stores, 'analytics' | 'device' | 'entitlement' | 'settings'>,
-): Promise<AlertStore> {
+): AlertStore {
   const { idGenerator, push } = context.services;
   const { analytics, entitlement } = stores;
-  const collection = await loadAlertCollection(context.database, (alerts) =>
+  const collection = createAlertCollection(context, (alerts) =>
     store.setState({ alerts: listVisibleAlerts(alerts) }),
   );
   const registration = createPushRegistration(context, stores);

@@ -23,30 +23,30 @@ export type AnalyticsStore = StoreApi<AnalyticsState>;
 function ignoreError(): void {}
 
 export function createAnalyticsStore(
-  { api, database, services }: StoreContext,
+  { api, getDatabase, services }: StoreContext,
   { settings }: Pick<Stores, 'settings'>,
 ): AnalyticsStore {
   const hasConsent = (): boolean => settings.getState().settings.analyticsConsent === 'granted';
 
   async function sendQueuedEvents(): Promise<void> {
-    const events = await loadQueuedEvents(database, MAX_EVENTS_PER_REQUEST);
+    const events = await loadQueuedEvents(getDatabase(), MAX_EVENTS_PER_REQUEST);
     if (events.length === 0 || !hasConsent()) return;
     await postEvents(api, events);
     await deleteEvents(
-      database,
+      getDatabase(),
       events.map(({ id }) => id),
     );
   }
 
   settings.subscribe(() => {
-    if (!hasConsent()) deleteAllEvents(database).catch(ignoreError);
+    if (!hasConsent()) deleteAllEvents(getDatabase()).catch(ignoreError);
   });
 
   return createStore<AnalyticsState>(() => ({
     trackEvent(name) {
       if (!hasConsent()) return;
       const occurredAt = services.clock.getCurrentTime().toISOString();
-      enqueueEvent(database, { name, occurredAt }).catch(ignoreError);
+      enqueueEvent(getDatabase(), { name, occurredAt }).catch(ignoreError);
     },
     flushEvents: shareInFlight(() => sendQueuedEvents().catch(ignoreError)),
   }));

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { fetchAssets } from '../api/assetsApi';
 import bundledAssets from '../api/generated/assets.json';
-import { loadDocument, saveDocument } from '../database/documentRepository';
+import { saveDocument } from '../database/documentRepository';
 import type { Asset } from '../domain/assets/asset';
 import type { StoreContext } from './StoreContext';
 import { persistDocument } from './persistDocument';
@@ -26,10 +26,10 @@ function mergeWithBundledAssets(downloadedAssets: Asset[]): Map<string, Asset> {
   return new Map(assets.map((asset) => [asset.code, asset]));
 }
 
-export async function createAssetStore(context: StoreContext): Promise<AssetStore> {
-  const { api, database } = context;
-  const storedAssets = await loadDocument<Asset[]>(database, CATALOGUE_KEY);
-  const storedRecentCodes = await loadDocument<string[]>(database, RECENT_CODES_KEY);
+export function createAssetStore(context: StoreContext): AssetStore {
+  const { api, getDatabase } = context;
+  const storedAssets = context.launchData.getDocument<Asset[]>(CATALOGUE_KEY);
+  const storedRecentCodes = context.launchData.getDocument<string[]>(RECENT_CODES_KEY);
 
   const store = createStore<AssetState>((set, get) => ({
     assetsByCode: mergeWithBundledAssets(storedAssets ?? []),
@@ -43,7 +43,7 @@ export async function createAssetStore(context: StoreContext): Promise<AssetStor
       const assets = await fetchAssets(api).catch(() => null);
       if (assets === null) return;
       set({ assetsByCode: mergeWithBundledAssets(assets) });
-      await saveDocument(database, CATALOGUE_KEY, assets).catch(context.reportSaveError);
+      await saveDocument(getDatabase(), CATALOGUE_KEY, assets).catch(context.reportSaveError);
     },
   }));
   persistDocument(context, store, RECENT_CODES_KEY, (state) => state.recentCodes);

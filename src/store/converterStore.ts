@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand';
-import { loadDocument } from '../database/documentRepository';
 import { applyKey, createTypedInput, type KeypadKey } from '../domain/converter/amountInput';
 import * as rows from '../domain/converter/converterRows';
 import type { Decimal } from '../domain/money/decimal';
@@ -26,11 +25,11 @@ interface ConverterStoreState {
 
 export type ConverterStore = StoreApi<ConverterStoreState>;
 
-export async function createConverterStore(
+export function createConverterStore(
   context: StoreContext,
   { rates, entitlement }: Pick<Stores, 'rates' | 'entitlement'>,
-): Promise<ConverterStore> {
-  const storedState = await loadDocument<rows.ConverterState>(context.database, DOCUMENT_KEY);
+): ConverterStore {
+  const storedState = context.launchData.getDocument<rows.ConverterState>(DOCUMENT_KEY);
 
   function getRates(): RatesPerUsd {
     return rates.getState().snapshot?.ratesPerUsd ?? {};

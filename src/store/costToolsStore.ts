@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand';
-import { loadDocument } from '../database/documentRepository';
 import type { CardFee } from '../domain/costTools/cardFee';
 import type { CalendarDate } from '../domain/time/calendarDate';
 import type { StoreContext } from './StoreContext';
@@ -18,8 +17,8 @@ interface CostToolsState {
 
 export type CostToolsStore = StoreApi<CostToolsState>;
 
-export async function createCostToolsStore(context: StoreContext): Promise<CostToolsStore> {
-  const storedFee = await loadDocument<CardFee>(context.database, DOCUMENT_KEY);
+export function createCostToolsStore(context: StoreContext): CostToolsStore {
+  const storedFee = context.launchData.getDocument<CardFee>(DOCUMENT_KEY);
   const store = createStore<CostToolsState>((set) => ({
     cardFee: storedFee ?? null,
     pastDate: null,

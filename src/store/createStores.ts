@@ -19,24 +19,24 @@ import { createWatchStore } from './watchStore';
 /** Builds every store from the data on the device. Nothing here waits for the network. */
 export async function createStores(context: StoreContext): Promise<Stores> {
   const core = await createCoreStores(context);
-  const history = await createHistoryStore(context, core);
-  const portfolios = await createPortfolioStore(context, { ...core, history });
-  const importExport = await createImportExportStore(context, { ...core, portfolios });
-  const alerts = await createAlertStore(context, core);
-  const scan = await createScanStore(context, core);
-  const watch = await createWatchStore(context, core);
-  const costTools = await createCostToolsStore(context);
+  const history = createHistoryStore(context, core);
+  const portfolios = createPortfolioStore(context, core);
+  const importExport = createImportExportStore(context, { ...core, portfolios });
+  const alerts = createAlertStore(context, core);
+  const scan = createScanStore(context, core);
+  const watch = createWatchStore(context, core);
+  const costTools = createCostToolsStore(context);
   const privacy = createPrivacyStore(context, { ...core, alerts });
   return { ...core, history, portfolios, importExport, alerts, scan, watch, costTools, privacy };
 }
 
 async function createCoreStores(context: StoreContext): Promise<CoreStores> {
   const device = createDeviceStore(context);
-  const settings = await createSettingsStore(context);
+  const settings = createSettingsStore(context);
   const analytics = createAnalyticsStore(context, { settings });
-  const assets = await createAssetStore(context);
+  const assets = createAssetStore(context);
   const entitlement = await createEntitlementStore(context, { device });
-  const rates = await createRateStore(context, { assets, device, entitlement });
-  const converter = await createConverterStore(context, { entitlement, rates });
+  const rates = createRateStore(context, { assets, device, entitlement });
+  const converter = createConverterStore(context, { entitlement, rates });
   return { device, settings, analytics, assets, entitlement, rates, converter };
 }

@@ -33,17 +33,17 @@ interface HistoryState {
 
 export type HistoryStore = StoreApi<HistoryState>;
 
-export async function createHistoryStore(
-  { api, database, services }: StoreContext,
+export function createHistoryStore(
+  { api, getDatabase, services }: StoreContext,
   { device }: Pick<Stores, 'device'>,
-): Promise<HistoryStore> {
+): HistoryStore {
   const enqueueDownload = createKeyedQueue(MAX_CONCURRENT_DOWNLOADS);
 
   async function findUncachedIntervals(request: CloseRequest): Promise<CloseInterval[]> {
     const currentTime = services.clock.getCurrentTime();
     const intervals = getCloseIntervals(request, currentTime);
     const assetCodes = intervals.map((interval) => interval.assetCode);
-    const coverages = await loadCoverages(database, assetCodes);
+    const coverages = await loadCoverages(getDatabase(), assetCodes);
     return intervals.filter((interval) =>
       getDownloadStartDate(interval, coverages.get(interval.assetCode), currentTime),
     );
@@ -52,14 +52,14 @@ export async function createHistoryStore(
   async function downloadInterval(interval: CloseInterval): Promise<void> {
     const { assetCode } = interval;
     // A download that was ahead in the queue may have covered `interval`.
-    const coverage = (await loadCoverages(database, [assetCode])).get(assetCode);
+    const coverage = (await loadCoverages(getDatabase(), [assetCode])).get(assetCode);
     const currentTime = services.clock.getCurrentTime();
     const startDate = getDownloadStartDate(interval, coverage, currentTime);
     if (startDate === null) return;
 
     const closes = await fetchCloses(api, assetCode, startDate);
     const newCoverage = extendCoverage(coverage, startDate, closes, currentTime);
-    await saveDownload(database, assetCode, closes, newCoverage);
+    await saveDownload(getDatabase(), assetCode, closes, newCoverage);
   }
 
   async function downloadIntervals(intervals: CloseInterval[]): Promise<HistoryStatus> {
@@ -79,13 +79,13 @@ export async function createHistoryStore(
     async requestCloses(request, onCacheRead) {
       try {
         const intervals = await findUncachedIntervals(request);
-        const closesByAssetCode = await loadCloses(database, request);
+        const closesByAssetCode = await loadCloses(getDatabase(), request);
         if (intervals.length === 0) return { closesByAssetCode, status: 'ready' };
         if (!device.getState().isOnline) return { closesByAssetCode, status: 'offline' };
 
         onCacheRead?.({ closesByAssetCode, status: 'loading' });
         const status = await downloadIntervals(intervals);
-        return { closesByAssetCode: await loadCloses(database, request), status };
+        return { closesByAssetCode: await loadCloses(getDatabase(), request), status };
       } catch {
         return { closesByAssetCode: {}, status: 'failed' };
       }

@@ -25,10 +25,10 @@ type Dependencies = Pick<
 
 const READ_FAILED_STEP: ImportStep = { kind: 'readFailed' };
 
-export async function createImportExportStore(
-  { database, services }: StoreContext,
+export function createImportExportStore(
+  { getDatabase, services }: StoreContext,
   { analytics, assets, entitlement, portfolios, settings }: Dependencies,
-): Promise<ImportExportStore> {
+): ImportExportStore {
   const { clock, fileTransfer, idGenerator } = services;
   let writeController: AbortController | undefined;
 
@@ -81,7 +81,7 @@ export async function createImportExportStore(
 
     async loadUndoableImports() {
       // The portfolio store reports an unreadable database.
-      set({ undoableImports: await loadUndoableImports(database).catch(() => []) });
+      set({ undoableImports: await loadUndoableImports(getDatabase()).catch(() => []) });
     },
 
     async pickImportFile() {
@@ -103,7 +103,7 @@ export async function createImportExportStore(
       const { signal } = writeController;
       set({ writeProgress: 0 });
       try {
-        await writeImport(database, {
+        await writeImport(getDatabase(), {
           changes: planByMode[mode].changes,
           fileName,
           importedAt: clock.getCurrentTime(),
@@ -130,7 +130,7 @@ export async function createImportExportStore(
     },
 
     async undoImport(importId) {
-      await undoImport(database, importId);
+      await undoImport(getDatabase(), importId);
       await reloadAfterWrite();
     },
 

@@ -4,13 +4,13 @@ import type { StoreContext } from './StoreContext';
 
 /** Saves the selected part of `store` as the document `key` whenever that part changes. */
 export function persistDocument<State>(
-  { database, reportSaveError }: StoreContext,
+  { getDatabase, reportSaveError }: StoreContext,
   store: StoreApi<State>,
   key: string,
   selectValue: (state: State) => unknown,
 ): void {
   store.subscribe((state, previousState) => {
     if (selectValue(state) === selectValue(previousState)) return;
-    saveDocument(database, key, selectValue(state)).catch(reportSaveError);
+    saveDocument(getDatabase(), key, selectValue(state)).catch(reportSaveError);
   });
 }

@@ -35,32 +35,36 @@ interface PortfolioState {
 }
 
 interface PortfolioContext {
-  database: AppDatabase;
+  getDatabase(): AppDatabase;
   services: Pick<Services, 'clock' | 'idGenerator'>;
 }
 
 export type PortfolioStore = StoreApi<PortfolioState>;
 
-export async function createPortfolioStore(
-  { database, services }: PortfolioContext,
+export function createPortfolioStore(
+  { getDatabase, services }: PortfolioContext,
   { analytics }: Pick<Stores, 'analytics'>,
-): Promise<PortfolioStore> {
+): PortfolioStore {
   /** Runs `write`, if any, and publishes the resulting portfolios once they are committed. */
   async function commitAndReload(
     write?: (transaction: AppDatabase) => Promise<void>,
   ): Promise<void> {
-    const portfolios = await database.transaction().execute(async (transaction) => {
-      await write?.(transaction);
-      return readPortfolios(transaction, store.getState().portfolios);
-    });
+    const portfolios = await getDatabase()
+      .transaction()
+      .execute(async (transaction) => {
+        await write?.(transaction);
+        return readPortfolios(transaction, store.getState().portfolios);
+      });
     store.setState({ portfolios, hasLoadFailed: false });
   }
 
   async function commitPurchaseChange(change: PurchaseChange): Promise<Oversell<Purchase> | null> {
-    const { portfolios, oversell } = await database.transaction().execute(async (transaction) => {
-      const currentPortfolios = await readPortfolios(transaction, store.getState().portfolios);
-      return writePurchaseChange(transaction, currentPortfolios, change);
-    });
+    const { portfolios, oversell } = await getDatabase()
+      .transaction()
+      .execute(async (transaction) => {
+        const currentPortfolios = await readPortfolios(transaction, store.getState().portfolios);
+        return writePurchaseChange(transaction, currentPortfolios, change);
+      });
     store.setState({ portfolios });
     return oversell;
   }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { fetchRates } from '../api/ratesApi';
-import { loadSnapshot, saveRates } from '../database/rateRepository';
+import { saveRates } from '../database/rateRepository';
 import type { RateSnapshot } from '../domain/rates/rateSnapshot';
 import { getNextRefreshTime } from '../domain/rates/refreshPolicy';
 import type { StoreContext } from './StoreContext';
@@ -19,14 +19,12 @@ interface RateState {
 
 export type RateStore = StoreApi<RateState>;
 
-export async function createRateStore(
-  { api, database, services }: StoreContext,
+export function createRateStore(
+  { api, getDatabase, launchData, services }: StoreContext,
   { assets, device, entitlement }: Pick<Stores, 'assets' | 'device' | 'entitlement'>,
-): Promise<RateStore> {
-  const storedSnapshot = await loadSnapshot(database);
-
+): RateStore {
   return createStore<RateState>((set, get) => ({
-    snapshot: storedSnapshot,
+    snapshot: launchData.snapshot,
     hasRefreshFailed: false,
 
     refreshRates: shareInFlight(async (): Promise<RefreshResult> => {
@@ -41,11 +39,10 @@ export async function createRateStore(
 
       try {
         const rates = await fetchRates(api);
-        const currentTime = services.clock.getCurrentTime();
-        await saveRates(database, rates, currentTime);
+        const snapshot = await saveRates(getDatabase(), rates, services.clock.getCurrentTime());
         // Screens would otherwise see a `lastRefreshAt` that is later than their current time.
-        device.setState({ currentTime });
-        set({ snapshot: await loadSnapshot(database), hasRefreshFailed: false });
+        device.setState({ currentTime: services.clock.getCurrentTime() });
+        set({ snapshot, hasRefreshFailed: false });
       } catch {
         set({ hasRefreshFailed: true });
         return { kind: 'failed' };

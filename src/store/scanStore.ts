@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand';
-import { loadDocument } from '../database/documentRepository';
 import { DOLLAR_SIGN_CODES } from '../domain/currencyWords/currencyCodes';
 import { parseScanCandidates } from '../domain/scan/parseScanCandidates';
 import { canScan, recordSuccessfulScan, type ScanUsage } from '../domain/scan/scanAllowance';
@@ -52,12 +51,12 @@ interface ScanState {
 
 export type ScanStore = StoreApi<ScanState>;
 
-export async function createScanStore(
+export function createScanStore(
   context: StoreContext,
   { analytics, entitlement }: Pick<Stores, 'analytics' | 'entitlement'>,
-): Promise<ScanStore> {
+): ScanStore {
   const { camera, clock, textRecognizer } = context.services;
-  const savedState = await loadDocument<SavedScanState>(context.database, DOCUMENT_KEY);
+  const savedState = context.launchData.getDocument<SavedScanState>(DOCUMENT_KEY);
 
   function updateSavedState(changes: Partial<SavedScanState>): void {
     store.setState(({ saved }) => ({ saved: { ...saved, ...changes } }));

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand';
-import { loadDocument } from '../database/documentRepository';
 import { createDefaultSettings, type Settings } from '../domain/settings/settings';
 import type { StoreContext } from './StoreContext';
 import { persistDocument } from './persistDocument';
@@ -13,9 +12,9 @@ interface SettingsState {
 
 export type SettingsStore = StoreApi<SettingsState>;
 
-export async function createSettingsStore(context: StoreContext): Promise<SettingsStore> {
+export function createSettingsStore(context: StoreContext): SettingsStore {
   const { languageCode } = context.services.deviceLocale.getPreferences();
-  const storedSettings = await loadDocument<Settings>(context.database, DOCUMENT_KEY);
+  const storedSettings = context.launchData.getDocument<Settings>(DOCUMENT_KEY);
 
   const store = createStore<SettingsState>((set) => ({
     settings: { ...createDefaultSettings(languageCode), ...storedSettings },

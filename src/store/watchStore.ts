@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { loadDocument } from '../database/documentRepository';
 import type { WatchSyncState } from '../domain/watch/syncStatus';
 import { mergeConsent, type WatchMessage } from '../domain/watch/watchMessage';
 import { createWatchPayload, type WatchPayloadInput } from '../domain/watch/watchPayload';
@@ -42,13 +41,10 @@ function selectPayloadInput(stores: SourceStores): WatchPayloadInput {
   };
 }
 
-export async function createWatchStore(
-  context: StoreContext,
-  stores: SourceStores,
-): Promise<WatchStore> {
+export function createWatchStore(context: StoreContext, stores: SourceStores): WatchStore {
   const { clock, watchBridge } = context.services;
   const { assets, converter, device, entitlement, rates, settings } = stores;
-  const storedSyncedAt = await loadDocument<number>(context.database, DOCUMENT_KEY);
+  const storedSyncedAt = context.launchData.getDocument<number>(DOCUMENT_KEY);
   const runInOrder = createSerialQueue();
   let sentInput: WatchPayloadInput | null = null;
 

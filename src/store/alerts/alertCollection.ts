@@ -1,5 +1,5 @@
-import { loadAlerts, saveAlertChanges } from '../../database/alertRepository';
-import type { AppDatabase } from '../../database/schema';
+import { saveAlertChanges } from '../../database/alertRepository';
+import type { OpenedDatabase } from '../../database/openDatabase';
 import type { Alert } from '../../domain/alerts/alert';
 import { createSerialQueue } from '../createSerialQueue';
 
@@ -11,18 +11,18 @@ export interface AlertCollection {
   updateAlert(id: string, transform: (alert: Alert) => Alert): Promise<void>;
 }
 
-export async function loadAlertCollection(
-  database: AppDatabase,
+export function createAlertCollection(
+  { launchData, getDatabase }: OpenedDatabase,
   onChange: (alerts: Alert[]) => void,
-): Promise<AlertCollection> {
-  let storedAlerts = await loadAlerts(database);
+): AlertCollection {
+  let storedAlerts = launchData.alerts;
   // The user and the sync both write, and each transform must see the other's result.
   const runInOrder = createSerialQueue();
 
   function updateAlerts(transform: (alerts: Alert[]) => Alert[]): Promise<void> {
     return runInOrder(async () => {
       const alerts = transform(storedAlerts);
-      if (!(await saveAlertChanges(database, storedAlerts, alerts))) return;
+      if (!(await saveAlertChanges(getDatabase(), storedAlerts, alerts))) return;
       storedAlerts = alerts;
       onChange(alerts);
     });

@@ -17,10 +17,10 @@ export interface RetryDelay {
   recordFailure(error: unknown): Promise<void>;
 }
 
-export function createRetryDelay({ database, services: { clock } }: StoreContext): RetryDelay {
+export function createRetryDelay({ getDatabase, services: { clock } }: StoreContext): RetryDelay {
   return {
     async isActive() {
-      const interval = await loadDocument<Interval>(database, DOCUMENT_KEY);
+      const interval = await loadDocument<Interval>(getDatabase(), DOCUMENT_KEY);
       const currentMs = clock.getCurrentTime().getTime();
       // A time before `startMs` means that the clock was corrected, which must not extend the delay.
       return interval !== undefined && currentMs >= interval.startMs && currentMs < interval.endMs;
@@ -30,7 +30,7 @@ export function createRetryDelay({ database, services: { clock } }: StoreContext
       const delayMs = Math.min(getRetryDelayMs(error, currentTime), MAX_DELAY_MS);
       if (delayMs === 0) return;
       const startMs = currentTime.getTime();
-      await saveDocument(database, DOCUMENT_KEY, { startMs, endMs: startMs + delayMs });
+      await saveDocument(getDatabase(), DOCUMENT_KEY, { startMs, endMs: startMs + delayMs });
     },
   };
 }
