@@ -1,6 +1,13 @@
-import type { ComponentPropsWithRef, ReactNode } from 'react';
+import {
+  type ComponentPropsWithRef,
+  type ReactNode,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 import { useTheme } from '../../providers/theme';
+import { TRANSITION_DURATION_MS } from '../../theme/theme';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
 
 export type TextInputProps = ComponentPropsWithRef<typeof NativeTextInput>;
@@ -10,10 +17,21 @@ const { fontFamily, fontSize } = TEXT_STYLES.body;
 const BASE_STYLE = { fontFamily, fontSize, outlineStyle: 'solid', outlineWidth: 0 } as const;
 
 /** The bare input, in the theme's font and colours. */
-export function TextInput({ style, ...props }: TextInputProps): ReactNode {
+export function TextInput({ ref, autoFocus, style, ...props }: TextInputProps): ReactNode {
   const { tw, colors } = useTheme();
+  const input = useRef<NativeTextInput>(null);
+  useImperativeHandle(ref, () => input.current as NativeTextInput, []);
+
+  // Focusing at once would scroll to the input while its sheet is still below the screen.
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => input.current?.focus(), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <NativeTextInput
+      ref={input}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.brand}

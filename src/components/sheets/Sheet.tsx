@@ -1,7 +1,8 @@
 import { Portal } from '@gorhom/portal';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
+import { useBackButton } from '../useBackButton';
 import { useRegisterSheet } from './SheetHost';
 import { SheetSurface, type SheetProps } from './SheetSurface';
 
@@ -12,7 +13,6 @@ import { SheetSurface, type SheetProps } from './SheetSurface';
  * a component inside the sheet, and mount a second sheet beside this one, not inside it.
  */
 export function Sheet(props: SheetProps): ReactNode {
-  const { onClose } = props;
   const registerSheet = useRegisterSheet();
 
   useFocusEffect(
@@ -22,16 +22,7 @@ export function Sheet(props: SheetProps): ReactNode {
     }, [registerSheet]),
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackButton(props.onClose);
 
   return (
     useIsFocused() && (

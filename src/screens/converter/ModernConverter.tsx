@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { HeroButton } from '../../components/Hero';
@@ -15,6 +15,7 @@ import { ModernRows } from './ModernRows';
 import { RateBar } from './RateBar';
 import { RatesBanner } from './RatesBanner';
 import { useIsShortWindow } from './useIsShortWindow';
+import { useRowScrolling } from './useRowScrolling';
 import { useSourcePair } from './useSourcePair';
 
 export function ModernConverter(): ReactNode {
@@ -26,13 +27,7 @@ export function ModernConverter(): ReactNode {
   const rowCodes = useStoreState('converter', (state) => state.converter.rowCodes);
   const sourcePair = useSourcePair(rowCodes);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const scrollView = useRef<ScrollView>(null);
-  const previousRowCount = useRef(rowCodes.length);
-
-  function revealAddedRow(): void {
-    if (rowCodes.length > previousRowCount.current) scrollView.current?.scrollToEnd();
-    previousRowCount.current = rowCodes.length;
-  }
+  const { scrollViewProps, revealRow } = useRowScrolling(rowCodes.length);
 
   return (
     <ConverterRatesProvider rowCodes={rowCodes}>
@@ -49,13 +44,12 @@ export function ModernConverter(): ReactNode {
         <View style={tw`flex-1 flex-row`}>
           <View style={tw`flex-1 gap-1`}>
             <ScrollView
-              ref={scrollView}
+              {...scrollViewProps}
               contentContainerStyle={tw`grow gap-2 px-4`}
               refreshControl={<RateRefreshControl tintColor={colors.onBrand} />}
-              onContentSizeChange={revealAddedRow}
             >
               <RatesBanner assetCodes={rowCodes} />
-              <ModernRows rowCodes={rowCodes} />
+              <ModernRows rowCodes={rowCodes} onSourceLayout={revealRow} />
             </ScrollView>
             <RateBar assetCodes={rowCodes} />
           </View>

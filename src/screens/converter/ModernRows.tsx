@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import { useIsWideLayout, useTheme } from '../../providers/theme';
 import { AmountCell, type CellColors } from './AmountCell';
 import { CapNotice } from './CapNotice';
@@ -19,7 +19,13 @@ const TARGET_COLORS: CellColors = {
   menuIcon: 'onCellSecondary',
 };
 
-export function ModernRows({ rowCodes }: { rowCodes: readonly string[] }): ReactNode {
+interface ModernRowsProps {
+  rowCodes: readonly string[];
+  /** Also runs when a row becomes the source, because its height changes. */
+  onSourceLayout(event: LayoutChangeEvent): void;
+}
+
+export function ModernRows({ rowCodes, onSourceLayout }: ModernRowsProps): ReactNode {
   const { tw } = useTheme();
   const fontScale = Math.max(useWindowDimensions().fontScale, 1);
   const isWide = useIsWideLayout();
@@ -31,7 +37,11 @@ export function ModernRows({ rowCodes }: { rowCodes: readonly string[] }): React
       {rows.map((row) => {
         const isSource = row.state === 'source';
         return (
-          <View key={row.code} style={[tw`grow flex-row gap-2`, { maxHeight }]}>
+          <View
+            key={row.code}
+            style={[tw`grow flex-row gap-2`, { maxHeight }]}
+            onLayout={(event) => isSource && onSourceLayout(event)}
+          >
             <RowCurrencyButton code={row.code} />
             <AmountCell
               row={row}

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useMemo } from 'react';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { createConversionFormatter } from '../../domain/converter/conversionFormatter';
 import { canUseAsset } from '../../domain/entitlement/tier';
 import { useFormatter } from '../../providers/formatter';
@@ -9,8 +8,6 @@ import { useStoreState } from '../../providers/stores';
 import { useCardFee } from '../../providers/useCardFee';
 import { useConverterRates } from '../costTools/ConverterRatesProvider';
 import { useAdjustmentNote } from '../costTools/useAdjustmentNote';
-
-const ANNOUNCEMENT_DELAY_MS = 1000;
 
 export interface ConverterRow {
   code: string;
@@ -61,21 +58,7 @@ export function useConversion(rowCodes: readonly string[]): {
     expressionText: code === sourceCode ? expressionText : '',
     noteText: getRowState(code) === 'target' ? formatNote([sourceCode, code]) : '',
   }));
-  useResultAnnouncement(rows.find((row) => row.state === 'target'));
+  const firstResult = rows.find((row) => row.state === 'target');
+  useAnnouncement(firstResult && `${firstResult.amountText} ${firstResult.code}`);
   return { rows, isCapped };
-}
-
-/** Reads `row` to screen reader users once typing pauses. */
-function useResultAnnouncement(row: ConverterRow | undefined): void {
-  const announcement = row && `${row.amountText} ${row.code}`;
-  useFocusEffect(
-    useCallback(() => {
-      if (announcement === undefined) return;
-      const timer = setTimeout(
-        () => AccessibilityInfo.announceForAccessibility(announcement),
-        ANNOUNCEMENT_DELAY_MS,
-      );
-      return () => clearTimeout(timer);
-    }, [announcement]),
-  );
 }

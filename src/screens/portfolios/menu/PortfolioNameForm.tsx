@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,7 +11,6 @@ import {
   normalizePortfolioName,
 } from '../../../domain/portfolio/portfolioName';
 import { MAX_PORTFOLIO_NAME_LENGTH } from '../../../domain/portfolio/purchase';
-import { TRANSITION_DURATION_MS } from '../../../theme/theme';
 import { usePortfolios } from '../usePortfolios';
 
 interface PortfolioNameFormProps {
@@ -38,7 +37,7 @@ export function PortfolioNameForm({
       context.addIssue(t(`portfolios.name.errors.${error}`, { limit: MAX_PORTFOLIO_NAME_LENGTH }));
     }),
   });
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { name: currentName },
     resolver: zodResolver(schema),
   });
@@ -51,16 +50,11 @@ export function PortfolioNameForm({
     ),
   );
 
-  // `autoFocus` would scroll to the field while its sheet is still below the screen.
-  useEffect(() => {
-    const timer = setTimeout(() => setFocus('name'), TRANSITION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [setFocus]);
-
   return (
     <>
       <TextField
         ref={ref}
+        autoFocus
         label={t('portfolios.name.label')}
         placeholder={t('portfolios.name.placeholder')}
         enterKeyHint="done"
