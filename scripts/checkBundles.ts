@@ -36,3 +36,8 @@ for (const platform of ['ios', 'android']) {
     `${platform}: ${sources.length} modules, ${statSync(bundlePath).size} bytes of bytecode`,
   );
 }
+
+const assetBytes = readdirSync(`${OUTPUT_DIRECTORY}/assets`)
+  .map((name) => statSync(`${OUTPUT_DIRECTORY}/assets/${name}`).size)
+  .reduce((total, size) => total + size, 0);
+console.log(`assets: ${assetBytes} bytes`);

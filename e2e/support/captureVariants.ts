@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { findAccessibilityViolations } from './findAccessibilityViolations';
+import { setFontScale } from './fontScale';
 
 export const SCREENSHOT_DIRECTORY = 'build/screenshots';
 
@@ -11,24 +12,38 @@ const DEVICES = [
   { viewport: { width: 1024, height: 768 }, insets: { top: 24, bottom: 20 } },
 ];
 
-// For example, SCREENSHOT_VARIANTS='light-390|dark-360' captures two of the six.
+const ALL_VARIANTS = [
+  ...DEVICES.flatMap((device) =>
+    ['light', 'dark'].map((colorScheme) => ({
+      label: `${colorScheme}-${device.viewport.width}`,
+      colorScheme,
+      ...device,
+    })),
+  ),
+  { label: 'large-text', colorScheme: 'light', fontScale: 2, ...DEVICES[0] },
+];
+
+// For example, SCREENSHOT_VARIANTS='light-390|large-text' captures two of the seven.
 const variantPattern = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
-const VARIANTS = DEVICES.flatMap((device) =>
-  ['light', 'dark'].map((colorScheme) => ({
-    label: `${colorScheme}-${device.viewport.width}`,
-    colorScheme,
-    ...device,
-  })),
-).filter(({ label }) => variantPattern.test(label));
+const VARIANTS = ALL_VARIANTS.filter(({ label }) => variantPattern.test(label));
 
 export async function captureVariants(page, { feature, language, name }) {
   const initialViewport = page.viewportSize();
   const devTools = await page.context().newCDPSession(page);
-  for (const { label, colorScheme, viewport, insets } of VARIANTS) {
+  for (const { label, colorScheme, viewport, insets, fontScale } of VARIANTS) {
+    // react-native-web misses a change of scheme in a frame that also resizes.
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.setViewportSize(viewport);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    if (fontScale) {
+      // The first pass can change the layout, and the second scales the text that it mounted.
+      for (let passIndex = 0; passIndex < 2; passIndex += 1) {
+        await setFontScale(page, fontScale);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+      }
+    }
     await page.screenshot({
       path: `${SCREENSHOT_DIRECTORY}/${feature}-${language}-${label}/${name}.png`,
     });
@@ -37,5 +52,6 @@ export async function captureVariants(page, { feature, language, name }) {
       expect.soft(await findAccessibilityViolations(page), `${name} ${label}`).toEqual([]);
     }
   }
+  await setFontScale(page, 1);
   await page.setViewportSize(initialViewport);
 }

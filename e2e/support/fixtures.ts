@@ -3,6 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createI18n } from '../../src/locales/createI18n';
 import { AppDriver } from './AppDriver';
 import { captureVariants } from './captureVariants';
+import { enableFontScale } from './fontScale';
 
 export { expect };
 
@@ -17,10 +18,11 @@ export const test = baseTest.extend({
     expect(uncaughtErrors).toEqual([]);
   },
 
-  /** Saves the current screen in every size and colour scheme, and checks its accessibility. */
-  captureScreen: ({ page }, provide, testInfo) => {
+  /** Saves the current screen in every size, scheme and text size, and checks its accessibility. */
+  captureScreen: async ({ page }, provide, testInfo) => {
+    await enableFontScale(page);
     const feature = basename(testInfo.file, '.screenshots.ts');
-    return provide((name) =>
+    await provide((name) =>
       captureVariants(page, { feature, language: testInfo.project.name, name }),
     );
   },
