@@ -4,21 +4,31 @@ import os
 
 import psycopg
 import typer
-import uvicorn
 from sqlalchemy import make_url
+from structlog.dev import ConsoleRenderer
 
-from dev.app import create_development_app
 from dev.databases import create_database_if_missing, drop_database, get_database_url
+from kurso.api_server import serve_api
+from kurso.logs import configure_logging
 from kurso.migration import migrate_database
 from kurso.settings import Settings
-from kurso.worker import create_worker
+from kurso.worker import create_worker, declare_queue
+
+DEVELOPMENT_SETTINGS = {
+    # Browser tests create all of their installations from one address.
+    "NEW_INSTALLATIONS_PER_HOUR": "1000000",
+    "OPERATOR_TOKEN": "kurso-development-operator-token",
+}
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
 
 @cli.callback()
-def apply_default_database_url() -> None:
+def prepare_command() -> None:
+    configure_logging(ConsoleRenderer(colors=False))
     os.environ["DATABASE_URL"] = get_database_url()
+    for name, value in DEVELOPMENT_SETTINGS.items():
+        os.environ.setdefault(name, value)
 
 
 @cli.command("prepare-database")
@@ -33,6 +43,7 @@ def prepare_database() -> None:
             "Start the server or set DATABASE_URL."
         ) from None
     migrate_database(Settings())
+    declare_queue(Settings())
 
 
 @cli.command("drop-database")
@@ -42,14 +53,13 @@ def run_database_drop() -> None:
 
 @cli.command("api")
 def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
-    uvicorn.run(create_development_app(Settings()), host=host, port=port, access_log=False)
+    serve_api("dev.app:create_development_app", host, port)
 
 
 @cli.command("worker")
 def run_worker() -> None:
     """Run the worker with beat, starting with one rate refresh and one history backfill."""
     worker = create_worker(Settings())
-    worker.conf.beat_scheduler = "celery.beat:Scheduler"
     worker.send_task("refresh_rates")
     worker.send_task("backfill_history")
     # Several threads, so that alerts do not wait for the backfill.

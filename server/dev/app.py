@@ -6,16 +6,14 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from kurso.app import create_app
 from kurso.settings import Settings
-from kurso.worker import create_worker
 
 
-def create_development_app(settings: Settings) -> FastAPI:
+def create_development_app(settings: Settings | None = None) -> FastAPI:
     app = create_app(settings, FakeReceiptVerifier())
-    worker = create_worker(settings)
 
     @app.post("/dev/refresh-rates", status_code=202, include_in_schema=False)
     def enqueue_rate_refresh() -> None:
-        worker.send_task("refresh_rates")
+        app.state.worker.send_task("refresh_rates")
 
     # The browser preview runs on another origin. Phones do not use CORS.
     app.add_middleware(

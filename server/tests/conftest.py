@@ -1,3 +1,4 @@
+import os
 from datetime import UTC, datetime
 from types import SimpleNamespace
 from uuid import uuid4
@@ -9,16 +10,20 @@ from dev.databases import create_temporary_database
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from kurso.alerts.jobs import evaluate_rate_alerts
 from kurso.app import create_app
-from kurso.clock import get_current_time
 from kurso.database import Model, open_database
 from kurso.jobs import JobContext
 from kurso.migration import migrate_database
 from kurso.settings import Settings
+from kurso.worker import create_worker, declare_queue
 from tests.stub_gateway import StubGateway
-from tests.support import CURRENT_TIME, StubHttpServer, open_client, store_rates
+from tests.support import CURRENT_TIME, OPERATOR_TOKEN, StubHttpServer, open_client, store_rates
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+# A developer's own feeds, broker, gateway and SMTP server must receive nothing from the tests.
+for setting_name in Settings.model_fields.keys() - {"database_url"}:
+    os.environ.pop(setting_name.upper(), None)
 
 
 @pytest.fixture(scope="session")
@@ -31,6 +36,16 @@ def database_url():
 @pytest.fixture
 def settings(database_url):
     return Settings(database_url=database_url)
+
+
+@pytest.fixture(scope="module")
+def module_settings():
+    """A separate database, for a server that runs through all tests of a module."""
+    with create_temporary_database() as url:
+        settings = Settings(database_url=url, operator_token=OPERATOR_TOKEN)
+        migrate_database(settings)
+        declare_queue(settings)
+        yield settings
 
 
 @pytest.fixture
@@ -52,6 +67,17 @@ def create_job_context(database_url, session_factory):
 
 
 @pytest.fixture
+def task_queue(settings):
+    """The broker's queue, without the messages of earlier tests."""
+    with create_worker(settings).connection_for_read() as connection:
+        queue = connection.SimpleQueue("celery")
+        queue.clear()
+        yield queue
+        # Kombu leaves its database session open.
+        queue.channel.session.close()
+
+
+@pytest.fixture
 def install_id():
     return uuid4()
 
@@ -69,9 +95,7 @@ def receipt_verifier():
 
 @pytest.fixture
 def app(settings, receipt_verifier, clock):
-    api = create_app(settings, receipt_verifier)
-    api.dependency_overrides[get_current_time] = lambda: clock.current_time
-    return api
+    return create_app(settings, receipt_verifier, lambda: clock.current_time)
 
 
 @pytest.fixture

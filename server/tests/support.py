@@ -18,7 +18,9 @@ from kurso.rates.rate import Rate
 from kurso.rates.repository import save_snapshot
 
 CURRENT_TIME = datetime(2027, 1, 8, 12, tzinfo=UTC)
-WAIT_TIMEOUT_SECONDS = 30
+OPERATOR_TOKEN = "secret-operator-token-of-the-tests"
+OPERATOR_HEADERS = {"Authorization": f"Bearer {OPERATOR_TOKEN}"}
+WAIT_TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.01
 
 

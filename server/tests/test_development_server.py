@@ -1,15 +1,12 @@
 """Runs the development API with real Celery worker processes."""
 
-import asyncio
-import os
-import signal
 import sys
 from datetime import UTC, datetime
-from pathlib import Path
 
 import pytest
 
 from dev.app import create_development_app
+from dev.processes import run_process
 from kurso.app import create_app
 from kurso.notifications.jobs import deliver_notifications
 from kurso.notifications.models import OutboxEntry
@@ -29,24 +26,15 @@ def set_feed_rate(http_server, rate):
 
 
 @pytest.fixture
-async def worker(database_url, session_factory, http_server, gateway):
+def worker(database_url, session_factory, task_queue, http_server, gateway, tmp_path):
     settings = {
         "DATABASE_URL": database_url,
         "RATE_FEED_URLS": set_feed_rate(http_server, 17.9),
         "PUSH_GATEWAY_URL": gateway.url,
-        "HISTORY_FEED_URLS": "",
-        "BROKER_URL": "",
     }
-    process = await asyncio.create_subprocess_exec(
-        *(sys.executable, "-m", "dev", "worker"),
-        cwd=Path(__file__).parents[1],
-        env=os.environ | settings,
-        start_new_session=True,
-    )
-    yield process
-    # The process group includes beat.
-    os.killpg(process.pid, signal.SIGKILL)
-    await process.wait()
+    command = [sys.executable, "-m", "dev", "worker"]
+    with run_process(command, tmp_path / "worker.log", settings) as process:
+        yield process
 
 
 async def cross_alert_target(client, http_server):
@@ -77,7 +65,7 @@ async def test_worker_killed_during_delivery_loses_nothing(
     await gateway.wait_for_notifications(1)
 
     worker.kill()
-    await worker.wait()
+    worker.wait()
     gateway.reply_gate.set()
 
     async def is_delivered_by_retry():

@@ -31,3 +31,16 @@ def test_validation_error_omits_the_password():
 def test_history_feed_must_be_an_http_url():
     with pytest.raises(ValidationError, match="history_feed_urls"):
         Settings(database_url=DATABASE_URL, history_feed_urls="127.0.0.1/{date}.json")
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_message"),
+    [
+        ({"operator_token": "short"}, "at least 32"),
+        ({"smtp_host": "127.0.0.1"}, "must be set together"),
+        ({"broker_url": "amqp://127.0.0.1"}, "redis"),
+    ],
+)
+def test_invalid_operations_setting_is_rejected(values, expected_message):
+    with pytest.raises(ValidationError, match=expected_message):
+        Settings(database_url=DATABASE_URL, **values)

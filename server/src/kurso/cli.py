@@ -6,32 +6,58 @@ from typing import Annotated
 
 import typer
 
+from kurso.api_server import serve_api
 from kurso.app import create_app
 from kurso.assets.catalogue import get_catalogue
 from kurso.history.csv_import.jobs import ImportReport, import_closes
 from kurso.history.csv_import.table import InvalidClosesFileError
 from kurso.history.jobs import backfill_history
 from kurso.jobs import run_job
+from kurso.logs import configure_logging
 from kurso.migration import migrate_database
 from kurso.rates.jobs import refresh_rates
 from kurso.settings import Settings
-from kurso.worker import create_worker
+from kurso.worker import create_worker, declare_queue
 
 FORWARD_ARGUMENTS = {"allow_extra_args": True, "ignore_unknown_options": True}
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
 
+@cli.callback()
+def prepare_command() -> None:
+    """Run and maintain the Kurso server. Settings are environment variables."""
+    configure_logging()
+
+
 @cli.command("migrate")
 def run_migrations() -> None:
-    """Upgrade the database to the latest schema."""
-    migrate_database(Settings())
+    """Upgrade the database to the latest schema, and create the broker's queue."""
+    settings = Settings()
+    migrate_database(settings)
+    declare_queue(settings)
+
+
+@cli.command("api")
+def run_api(
+    host: str = "127.0.0.1", port: int = 8000, processes: Annotated[int, typer.Option(min=1)] = 1
+) -> None:
+    """Run the HTTP and WebSocket API."""
+    # Validated here, because Uvicorn would report an invalid setting once per process.
+    Settings()
+    serve_api("kurso.api_server:create_production_app", host, port, processes)
 
 
 @cli.command("worker", context_settings=FORWARD_ARGUMENTS)
 def run_worker(context: typer.Context) -> None:
-    """Run a Celery worker. Options such as --beat are forwarded to Celery."""
-    create_worker(Settings()).worker_main(["worker", *context.args])
+    """Run a Celery worker. Options such as --concurrency are forwarded to Celery."""
+    create_worker(Settings()).worker_main(["--quiet", "worker", *context.args])
+
+
+@cli.command("scheduler")
+def run_scheduler() -> None:
+    """Run Celery beat, which enqueues the scheduled jobs."""
+    create_worker(Settings()).start(["--quiet", "beat"])
 
 
 @cli.command("refresh-rates")

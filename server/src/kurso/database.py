@@ -15,6 +15,8 @@ from sqlalchemy.types import TypeEngine
 from kurso.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Below the app's request timeout, so that an overloaded process replies 503 in time.
+POOL_TIMEOUT_SECONDS = 8
 # JIT compilation of the alert queries takes longer than it saves.
 CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off"
 
@@ -53,6 +55,7 @@ async def open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
     engine = create_async_engine(
         settings.sqlalchemy_url,
         pool_pre_ping=True,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": CONNECTION_OPTIONS},
     )

@@ -17,6 +17,7 @@ from kurso.settings import Settings
 
 RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_IDLE_SECONDS = 30
+KEEPALIVE_INTERVAL_SECONDS = 5
 
 logger = structlog.get_logger()
 
@@ -41,12 +42,12 @@ async def run_subscribers(
     first_attempt_finished = asyncio.Event()
 
     async def dispatch_messages() -> None:
-        url = settings.sqlalchemy_url.set(drivername="postgresql")
         async with await psycopg.AsyncConnection.connect(
-            url.render_as_string(hide_password=False),
+            settings.libpq_url,
             autocommit=True,
             connect_timeout=CONNECT_TIMEOUT_SECONDS,
             keepalives_idle=KEEPALIVE_IDLE_SECONDS,
+            keepalives_interval=KEEPALIVE_INTERVAL_SECONDS,
         ) as connection:
             for channel, subscriber in subscriber_by_channel.items():
                 await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(channel)))
@@ -61,6 +62,9 @@ async def run_subscribers(
                 await dispatch_messages()
             except (psycopg.Error, SQLAlchemyError) as error:
                 logger.warning("listener_disconnected", error_type=type(error).__name__)
+            except Exception:
+                # If this task ended, the process would serve outdated caches until its restart.
+                logger.exception("subscriber_failed")
             finally:
                 first_attempt_finished.set()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)

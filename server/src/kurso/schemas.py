@@ -16,4 +16,6 @@ class Schema(BaseModel):
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
+        # An error may be logged, and its input may be a credential.
+        hide_input_in_errors=True,
     )

@@ -1,6 +1,8 @@
 import pytest
 from sqlalchemy import delete
 
+from kurso.events.hub import EVENT_CHANNEL
+from kurso.pubsub import publish_message
 from kurso.rates.models import Snapshot
 from tests.support import disconnect_listeners, open_client, store_rates, wait_until
 
@@ -68,6 +70,15 @@ async def test_new_snapshot_reaches_a_running_process(loaded_client, session_fac
 
 async def test_snapshot_saved_while_disconnected_is_loaded(loaded_client, session_factory):
     await disconnect_listeners(session_factory)
+
+    await store_rates(session_factory, MXN="18")
+
+    assert (await wait_for_new_snapshot(loaded_client))["rates"]["MXN"] == 18
+
+
+async def test_failed_subscriber_does_not_stop_updates(loaded_client, session_factory):
+    async with session_factory.begin() as session:
+        await publish_message(session, EVENT_CHANNEL, "malformed payload")
 
     await store_rates(session_factory, MXN="18")
 

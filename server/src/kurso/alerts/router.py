@@ -10,11 +10,8 @@ from kurso.clock import CurrentTime
 from kurso.database import SessionDependency
 from kurso.entitlements.repository import has_premium
 from kurso.errors import describe_errors
-from kurso.installations.authentication import (
-    CurrentInstallation,
-    OptionalInstallation,
-    parse_install_id,
-)
+from kurso.installations.authentication import OptionalInstallation, parse_install_id
+from kurso.installations.write_access import CurrentInstallation, ExistingInstallation
 
 router = APIRouter(
     tags=["alerts"], dependencies=[Depends(parse_install_id)], responses=describe_errors(401, 503)
@@ -42,22 +39,22 @@ async def list_alerts(
     return [alert.to_response(is_premium) for alert in await get_alerts(session, installation.id)]
 
 
-@router.post("/alerts", responses=describe_errors(400, 403, 409, 422))
+@router.post("/alerts", responses=describe_errors(400, 403, 409, 413, 422, 429))
 async def create_alert(service: Service, body: AlertCreate) -> AlertResponse:
     """Creates the alert, or replaces the one with the same `id`. A retry changes nothing."""
     alert = await service.create_alert(body)
     return alert.to_response(service.is_premium)
 
 
-@router.patch("/alerts/{id}", responses=describe_errors(400, 403, 404, 409, 422))
+@router.patch("/alerts/{id}", responses=describe_errors(400, 403, 404, 409, 413, 422, 429))
 async def update_alert(service: Service, alert_id: AlertId, body: AlertUpdate) -> AlertResponse:
     alert = await service.update_alert(alert_id, body)
     return alert.to_response(service.is_premium)
 
 
-@router.delete("/alerts/{id}", status_code=204, responses=describe_errors(422))
+@router.delete("/alerts/{id}", status_code=204, responses=describe_errors(422, 429))
 async def delete_alert(
-    session: SessionDependency, installation: OptionalInstallation, alert_id: AlertId
+    session: SessionDependency, installation: ExistingInstallation, alert_id: AlertId
 ) -> None:
     """Succeeds if the caller has no such alert."""
     if installation is not None:

@@ -16,4 +16,4 @@ class AnalyticsEvent(Model):
     )
     name: Mapped[str]
     occurred_at: Mapped[datetime]
-    received_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    received_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)

@@ -18,11 +18,11 @@ from kurso.entitlements.verifier import (
     VerificationUnavailableError,
 )
 from kurso.errors import ApiError, describe_errors
-from kurso.installations.authentication import CurrentInstallation
+from kurso.installations.write_access import CurrentInstallation
 
 logger = structlog.get_logger()
 
-router = APIRouter(tags=["entitlement"], responses=describe_errors(400, 422, 503))
+router = APIRouter(tags=["entitlement"], responses=describe_errors(400, 413, 422, 503))
 
 
 async def get_verifier(request: Request) -> AsyncIterator[ReceiptVerifier]:
@@ -35,7 +35,7 @@ async def get_verifier(request: Request) -> AsyncIterator[ReceiptVerifier]:
 Verifier = Annotated[ReceiptVerifier, Depends(get_verifier, scope="function")]
 
 
-@router.post("/entitlement/verify", responses=describe_errors(401))
+@router.post("/entitlement/verify", responses=describe_errors(401, 429))
 async def verify_entitlement(
     session: SessionDependency,
     installation: CurrentInstallation,

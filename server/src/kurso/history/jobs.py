@@ -11,9 +11,15 @@ from kurso.history.close import Close, convert_to_closes
 from kurso.history.feed_requests import generate_feed_requests
 from kurso.history.repository import complete_backfill, get_completed_backfills, save_closes
 from kurso.jobs import JobContext
-from kurso.rates.feed_client import FEED_ERRORS, FeedNotFoundError, fetch_feed_rows
+from kurso.rates.feed_client import (
+    FEED_ERRORS,
+    FeedNotFoundError,
+    describe_feed_error,
+    fetch_feed_rows,
+)
 from kurso.rates.feed_formats import FeedRow, InvalidFeedReplyError
 from kurso.rates.normalization import normalize_rates
+from kurso.rates.quarantine_service import exclude_quarantined_closes
 from kurso.settings import DATE_PLACEHOLDER
 
 # A feed may publish a day this late, so a more recent period is requested again.
@@ -54,6 +60,7 @@ async def backfill_feed(context: JobContext, client: httpx.AsyncClient, feed_url
             rows = []
         closes = convert_feed_rows(rows, context.current_time)
         async with context.session_factory.begin() as session:
+            closes = await exclude_quarantined_closes(session, closes)
             await save_closes(session, closes, overwrite=False)
             if current_date - request.end_date > MAX_PUBLICATION_DELAY:
                 await complete_backfill(session, request_hash)
@@ -68,6 +75,7 @@ async def backfill_history(context: JobContext) -> bool:
                 await backfill_feed(context, client, feed_url)
                 logger.info("backfill_finished", feed_index=feed_index)
             except FEED_ERRORS as error:
-                logger.warning("backfill_failed", feed_index=feed_index, error=repr(error))
+                cause = describe_feed_error(error)
+                logger.warning("backfill_failed", feed_index=feed_index, cause=cause)
                 is_complete = False
     return is_complete

@@ -16,7 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kurso.database import SessionDependency
 from kurso.errors import ApiError
 from kurso.installations.models import Installation
-from kurso.installations.repository import create_installation, find_installation, lock_installation
+from kurso.installations.repository import find_installation
 
 INSTALL_ID_HEADER = "X-Install-Id"
 
@@ -86,15 +86,3 @@ InstallId = Annotated[UUID, Depends(parse_install_id)]
 
 # For reads: None until the caller's first write.
 OptionalInstallation = Annotated[Installation | None, Depends(identity.current_user(optional=True))]
-
-
-async def get_or_create_installation(
-    session: SessionDependency, install_id: InstallId, installation: OptionalInstallation
-) -> Installation:
-    if installation:
-        installation = await lock_installation(session, installation.id)
-    return installation or await create_installation(session, install_id)
-
-
-# For writes: creates the row on first use and locks it, so one caller's writes run in series.
-CurrentInstallation = Annotated[Installation, Depends(get_or_create_installation)]

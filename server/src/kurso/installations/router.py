@@ -4,14 +4,15 @@ from kurso.alerts.baseline import reschedule_daily_alerts
 from kurso.clock import CurrentTime
 from kurso.database import SessionDependency
 from kurso.errors import describe_errors
-from kurso.installations.authentication import CurrentInstallation, InstallId
+from kurso.installations.authentication import InstallId
 from kurso.installations.repository import erase_installation
 from kurso.installations.schemas import InstallationUpdate
+from kurso.installations.write_access import CurrentInstallation
 
 router = APIRouter(tags=["installation"], responses=describe_errors(401, 503))
 
 
-@router.put("/installation", status_code=204, responses=describe_errors(400, 422))
+@router.put("/installation", status_code=204, responses=describe_errors(400, 413, 422, 429))
 async def update_installation(
     session: SessionDependency,
     installation: CurrentInstallation,

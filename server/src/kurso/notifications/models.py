@@ -24,7 +24,7 @@ class OutboxEntry(Model):
         ForeignKey(Alert.id, ondelete="CASCADE"), primary_key=True
     )
     event_id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
-    fired_at: Mapped[datetime]
+    fired_at: Mapped[datetime] = mapped_column(index=True)
     type: Mapped[AlertType] = mapped_column(Text)
     base: Mapped[str]
     quote: Mapped[str]

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import Row, Select, literal, select, update
+from sqlalchemy import Row, Select, func, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kurso.alerts.models import Alert
@@ -39,3 +39,10 @@ async def expire_entries(session: AsyncSession, fired_before: datetime) -> None:
         .where(IS_PENDING, OutboxEntry.fired_at < fired_before)
         .values(status="expired")
     )
+
+
+async def summarize_pending_entries(session: AsyncSession) -> tuple[int, datetime | None]:
+    """Returns their count and their earliest `fired_at`."""
+    query = select(func.count(), func.min(OutboxEntry.fired_at)).where(IS_PENDING)
+    pending_count, oldest_firing_time = (await session.execute(query)).one()
+    return pending_count, oldest_firing_time

@@ -21,6 +21,11 @@ class FeedNotFoundError(InvalidFeedReplyError):
     pass
 
 
+def describe_feed_error(error: Exception) -> str:
+    """Omits the message of a transport error, which may quote a URL with its API key."""
+    return str(error) if isinstance(error, InvalidFeedReplyError) else type(error).__name__
+
+
 async def fetch_feed_rows(client: httpx.AsyncClient, url: str) -> list[FeedRow]:
     """Raises one of FEED_ERRORS on failure."""
     async with asyncio.timeout(FEED_TIMEOUT_SECONDS):
@@ -38,8 +43,8 @@ async def fetch_feeds(feed_urls: list[HttpUrl], current_time: datetime) -> list[
         try:
             return normalize_rates(await fetch_feed_rows(client, str(url)), current_time)
         except FEED_ERRORS as error:
-            # The URL is not logged, because it may hold an API key.
-            logger.warning("feed_failed", feed_index=feed_index, host=url.host, error=repr(error))
+            cause = describe_feed_error(error)
+            logger.warning("feed_failed", feed_index=feed_index, host=url.host, cause=cause)
             return {}
 
     async with httpx.AsyncClient() as client:

@@ -1,10 +1,13 @@
 from datetime import datetime
 from decimal import Decimal
+from typing import Literal
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kurso.database import Model
+
+QuarantineStatus = Literal["pending", "confirmed", "rejected"]
 
 
 class Snapshot(Model):
@@ -26,3 +29,15 @@ class SnapshotRate(Model):
     asset_code: Mapped[str] = mapped_column(primary_key=True)
     units_per_usd: Mapped[Decimal]
     published_at: Mapped[datetime]
+
+
+class QuarantinedRate(Model):
+    """A publication that was withheld from a snapshot. An asset has at most one pending."""
+
+    __tablename__ = "quarantined_rates"
+
+    asset_code: Mapped[str] = mapped_column(primary_key=True)
+    stated_at: Mapped[datetime] = mapped_column(primary_key=True)
+    units_per_usd: Mapped[Decimal]
+    previous_units_per_usd: Mapped[Decimal]
+    status: Mapped[QuarantineStatus] = mapped_column(Text)

@@ -31,19 +31,21 @@ def normalize_rates(rows: list[FeedRow], current_time: datetime) -> RatesByCode:
         raise InvalidFeedReplyError(f"reply must have exactly one base: bases={sorted(bases)}")
     (base,) = bases
 
-    # A future publication time is clamped, or it would outrank every later reply.
     quotes = {
-        row.quote: (value, min(row.date, current_time))
+        row.quote: (value, row.date)
         for row in sorted(rows, key=lambda row: row.date)
         if (value := parse_rate_value(row.rate)) is not None
     }
-    quotes[base] = (Decimal(1), current_time)
+    quotes[base] = (Decimal(1), max(row.date for row in rows))
     if BASE_CODE not in quotes:
         raise InvalidFeedReplyError(f"reply has no valid USD rate: base={base!r}")
 
     usd_per_base, usd_published_at = quotes.pop(BASE_CODE)
-    return {
-        code: Rate(units_per_base / usd_per_base, min(published_at, usd_published_at))
-        for code, (units_per_base, published_at) in quotes.items()
-        if code in LISTED_CODES
-    }
+    rates = {}
+    for code, (units_per_base, published_at) in quotes.items():
+        if code in LISTED_CODES:
+            stated_at = min(published_at, usd_published_at)
+            # A future publication time is clamped, or it would outrank every later reply.
+            clamped_time = min(stated_at, current_time)
+            rates[code] = Rate(units_per_base / usd_per_base, clamped_time, stated_at)
+    return rates

@@ -13,6 +13,9 @@ from kurso.history.csv_import.column_parser import ColumnParser, InvalidRowError
 from kurso.history.csv_import.table import InvalidClosesFileError, TextRow, read_rows
 from kurso.rates.normalization import parse_rate_value
 
+# A cause quotes its cell, which can hold 128 KB.
+MAX_CAUSE_LENGTH = 200
+
 
 class RejectedRow(NamedTuple):
     line_number: int
@@ -44,7 +47,7 @@ class ClosesFile:
                         f"duplicate row: asset_code={close.asset_code!r}, date={close.date}"
                     )
             except InvalidRowError as error:
-                yield RejectedRow(row.line_number, str(error))
+                yield RejectedRow(row.line_number, str(error)[:MAX_CAUSE_LENGTH])
             else:
                 dates_by_code[close.asset_code].add(close.date)
                 yield close

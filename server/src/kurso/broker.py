@@ -1,0 +1,38 @@
+"""Celery's broker: the server's own PostgreSQL database, unless BROKER_URL names Redis."""
+
+from kombu.transport.sqlalchemy import Transport
+from sqlalchemy import NullPool, column, delete, not_, table
+from sqlalchemy.exc import OperationalError, PendingRollbackError
+
+from kurso.jobs import JobContext
+from kurso.settings import Settings
+
+MESSAGE_TABLE = table("kombu_message", column("visible"))
+
+
+class DatabaseTransport(Transport):
+    """Reconnects, instead of stopping the worker, if the connection is lost during a poll.
+
+    Kombu commits after the failed query, which replaces its error with PendingRollbackError.
+    """
+
+    connection_errors = (OperationalError, PendingRollbackError)  # type: ignore[assignment]
+
+
+def get_broker_config(settings: Settings) -> dict[str, object]:
+    if settings.broker_url:
+        return {"broker_url": str(settings.broker_url)}
+    return {
+        "broker_url": settings.libpq_url,
+        "broker_transport": "kurso.broker:DatabaseTransport",
+        # The transport caches its engine globally, so forks would share pooled sockets.
+        "broker_transport_options": {"poolclass": NullPool},
+    }
+
+
+async def delete_consumed_messages(context: JobContext) -> None:
+    """The database transport only marks a consumed message. Redis deletes it."""
+    if context.settings.broker_url:
+        return
+    async with context.session_factory.begin() as session:
+        await session.execute(delete(MESSAGE_TABLE).where(not_(MESSAGE_TABLE.c.visible)))
