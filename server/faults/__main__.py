@@ -23,6 +23,8 @@ REQUEST_TIMEOUT_SECONDS = 30
 # Below Uvicorn's 5 seconds, so that no request is sent on a connection that it is closing.
 CONNECTION_LIMITS = httpx.Limits(keepalive_expiry=2)
 
+cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
+
 
 async def count_failures(workload: Workload, stubs: StubServices) -> dict[str, int]:
     missing_count = unfired_count = duplicate_count = 0
@@ -67,6 +69,7 @@ async def run_scenario(deployment: Deployment, stub_listener: socket.socket) -> 
         return await count_failures(scenario.workload, stubs)
 
 
+@cli.command()
 def main(broker: Broker) -> None:
     """Needs PostgreSQL's server programs and, for `redis`, redis-server. Exits 1 on a failure."""
     signal.signal(signal.SIGTERM, signal.default_int_handler)
@@ -85,4 +88,4 @@ def main(broker: Broker) -> None:
 
 
 if __name__ == "__main__":
-    typer.run(main)
+    cli()

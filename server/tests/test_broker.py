@@ -1,8 +1,12 @@
 import asyncio
 
+import psycopg
 import pytest
+from celery.beat import Scheduler
+from psycopg import sql
 from sqlalchemy import text
 
+from dev.databases import connect_to_cluster
 from kurso.broker import MESSAGE_TABLE, delete_consumed_messages, get_broker_config
 from kurso.settings import Settings
 from kurso.worker import create_worker
@@ -54,3 +58,24 @@ async def test_connection_lost_during_a_poll_is_recoverable(task_queue, session_
 
     with pytest.raises(task_queue.channel.connection.connection_errors):
         await poll
+
+
+def set_connections_allowed(settings, is_allowed):
+    statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
+    with connect_to_cluster(settings.libpq_url) as connection:
+        connection.execute(
+            statement.format(sql.Identifier(settings.sqlalchemy_url.database), is_allowed)
+        )
+
+
+def test_scheduler_recovers_from_an_outage_during_publishing(module_settings):
+    worker = create_worker(module_settings)
+    scheduler = Scheduler(worker)
+    entry = scheduler.schedule["check_health"]
+
+    for is_allowed in (True, False, True):
+        set_connections_allowed(module_settings, is_allowed)
+        scheduler.apply_entry(entry, scheduler.producer)
+
+    with psycopg.connect(module_settings.libpq_url) as connection:
+        assert connection.execute("SELECT FROM kombu_message").rowcount == 2

@@ -1,5 +1,6 @@
 """Celery's broker: the server's own PostgreSQL database, unless BROKER_URL names Redis."""
 
+from amqp.exceptions import RecoverableConnectionError
 from kombu.transport.sqlalchemy import Transport
 from sqlalchemy import NullPool, column, delete, not_, table
 from sqlalchemy.exc import OperationalError, PendingRollbackError
@@ -11,12 +12,15 @@ MESSAGE_TABLE = table("kombu_message", column("visible"))
 
 
 class DatabaseTransport(Transport):
-    """Reconnects, instead of stopping the worker, if the connection is lost during a poll.
+    """Reconnects after every error that a PostgreSQL outage causes. Kombu lists only the first."""
 
-    Kombu commits after the failed query, which replaces its error with PendingRollbackError.
-    """
-
-    connection_errors = (OperationalError, PendingRollbackError)  # type: ignore[assignment]
+    connection_errors = (
+        OperationalError,
+        # From the commit that follows an interrupted poll. Unlisted, it stops the worker.
+        PendingRollbackError,  # type: ignore[assignment]
+        # From the closed channel of a failed publish. Unlisted, beat never publishes again.
+        RecoverableConnectionError,
+    )
 
 
 def get_broker_config(settings: Settings) -> dict[str, object]:

@@ -8,6 +8,8 @@ from fastapi import Request, Response
 
 # The approximate memory of an instance with an empty body.
 INSTANCE_OVERHEAD_BYTES = 3072
+# The default level 9 takes over three times as long, for a body 4% smaller.
+GZIP_LEVEL = 6
 
 NOT_MODIFIED_RESPONSE: dict[int | str, dict[str, Any]] = {
     304: {"description": "The body matches the ETag in If-None-Match"}
@@ -16,7 +18,7 @@ NOT_MODIFIED_RESPONSE: dict[int | str, dict[str, Any]] = {
 
 class PreparedResponse:
     def __init__(self, json_body: bytes) -> None:
-        gzip_body = gzip.compress(json_body, mtime=0)
+        gzip_body = gzip.compress(json_body, GZIP_LEVEL, mtime=0)
         # Weak, because the identity and gzip encodings share it.
         etag = f'W/"{hashlib.blake2b(json_body, digest_size=12).hexdigest()}"'
         headers = {"etag": etag, "cache-control": "no-cache", "vary": "accept-encoding"}

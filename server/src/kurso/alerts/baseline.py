@@ -1,5 +1,6 @@
 """The baseline of an alert: the rate and local date from which it is evaluated."""
 
+from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from decimal import Decimal
 from zoneinfo import ZoneInfo
@@ -10,7 +11,7 @@ from kurso.alerts.models import Alert
 from kurso.alerts.repository import lock_alerts
 from kurso.errors import ApiError
 from kurso.installations.models import Installation
-from kurso.rates.pairs import get_pair_rate
+from kurso.rates.pairs import get_pair_rates
 from kurso.rates.repository import get_latest_snapshot
 
 
@@ -39,27 +40,31 @@ def is_target_reached(alert: Alert, rate: Decimal) -> bool:
     return rate >= alert.target_rate if alert.direction == "above" else rate <= alert.target_rate
 
 
-async def reset_baseline(
-    session: AsyncSession, alert: Alert, time_zone: str, current_time: datetime
+async def reset_baselines(
+    session: AsyncSession, alerts: Sequence[Alert], time_zone: str, current_time: datetime
 ) -> None:
-    rate = await get_pair_rate(session, alert.base, alert.quote)
-    if rate is None:
-        if await get_latest_snapshot(session) is None:
-            raise ApiError(503, "rates_unavailable", "no rate snapshot has been saved")
-        message = f"no feed supplies the pair: base={alert.base!r}, quote={alert.quote!r}"
-        raise ApiError(409, "pair_unavailable", message)
-    alert.ref_rate = rate
-    alert.is_target_passed = is_target_reached(alert, rate)
-    alert.next_local_date = get_next_local_date(alert, time_zone, current_time)
+    rate_by_pair = await get_pair_rates(session, {(alert.base, alert.quote) for alert in alerts})
+    for alert in alerts:
+        rate = rate_by_pair.get((alert.base, alert.quote))
+        if rate is None:
+            if await get_latest_snapshot(session) is None:
+                raise ApiError(503, "rates_unavailable", "no rate snapshot has been saved")
+            message = f"no feed supplies the pair: base={alert.base!r}, quote={alert.quote!r}"
+            raise ApiError(409, "pair_unavailable", message)
+        alert.ref_rate = rate
+        alert.is_target_passed = is_target_reached(alert, rate)
+        alert.next_local_date = get_next_local_date(alert, time_zone, current_time)
 
 
 async def resume_premium_alerts(
     session: AsyncSession, installation: Installation, current_time: datetime
 ) -> None:
     """Resets the alerts that a lapse had locked, so that moves during the lapse fire nothing."""
-    for alert in await lock_alerts(session, installation.id):
-        if alert.requires_premium and alert.state == "active":
-            await reset_baseline(session, alert, installation.time_zone, current_time)
+    alerts = await lock_alerts(session, installation.id)
+    resumed_alerts = [
+        alert for alert in alerts if alert.requires_premium and alert.state == "active"
+    ]
+    await reset_baselines(session, resumed_alerts, installation.time_zone, current_time)
 
 
 async def reschedule_daily_alerts(

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kurso.alerts.baseline import reset_baseline
+from kurso.alerts.baseline import reset_baselines
 from kurso.alerts.models import Alert
 from kurso.alerts.repository import count_alerts, lock_alert
 from kurso.alerts.schemas import AlertCreate, AlertRule, AlertState, AlertUpdate
@@ -68,4 +68,4 @@ class AlertService:
         if alert.requires_premium and not self.is_premium:
             message = f"the pair requires Premium: base={alert.base!r}, quote={alert.quote!r}"
             raise ApiError(403, "premium_required", message)
-        await reset_baseline(self.session, alert, self.installation.time_zone, self.current_time)
+        await reset_baselines(self.session, [alert], self.installation.time_zone, self.current_time)

@@ -4,16 +4,14 @@ from collections import OrderedDict
 from datetime import date
 from typing import NamedTuple
 
-from pydantic import TypeAdapter
+from pydantic_core import to_json
 
 from kurso.database import SessionFactory
-from kurso.decimals import PUBLISHED_PRECISION
-from kurso.history.schemas import PriceHistoryPoint
+from kurso.decimals import PUBLISHED_PRECISION, format_decimal
 from kurso.history.series import get_pair_closes
 from kurso.prepared_response import PreparedResponse
 
 MAX_CACHE_BYTES = 64 * 1024 * 1024
-POINTS_ADAPTER = TypeAdapter(list[PriceHistoryPoint])
 
 
 class HistoryQuery(NamedTuple):
@@ -51,16 +49,17 @@ class HistoryCache:
     async def _load_response(self, query: HistoryQuery) -> PreparedResponse:
         async with self._session_factory() as session:
             closes = await get_pair_closes(session, *query)
+        # The fields of PriceHistoryPoint. A model instance per row would double the time.
         points = [
-            PriceHistoryPoint(
-                asset_code=query.asset_code,
-                quote=query.quote,
-                date=day,
-                close=PUBLISHED_PRECISION.plus(close),
-            )
+            {
+                "assetCode": query.asset_code,
+                "quote": query.quote,
+                "date": day,
+                "close": format_decimal(PUBLISHED_PRECISION.plus(close)),
+            }
             for day, close in closes.items()
         ]
-        return PreparedResponse(POINTS_ADAPTER.dump_json(points))
+        return PreparedResponse(to_json(points))
 
     def _store_response(self, query: HistoryQuery, response: PreparedResponse) -> None:
         self._responses[query] = response

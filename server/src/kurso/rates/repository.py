@@ -20,12 +20,12 @@ async def get_latest_snapshot(session: AsyncSession) -> Snapshot | None:
 
 
 async def get_snapshot_rates(session: AsyncSession, snapshot_id: int) -> RatesByCode:
-    rows = await session.scalars(
-        select(SnapshotRate)
+    rows = await session.execute(
+        select(SnapshotRate.asset_code, SnapshotRate.units_per_usd, SnapshotRate.published_at)
         .where(SnapshotRate.snapshot_id == snapshot_id)
         .order_by(SnapshotRate.asset_code)
     )
-    return {row.asset_code: Rate(row.units_per_usd, row.published_at) for row in rows}
+    return {code: Rate(units_per_usd, published_at) for code, units_per_usd, published_at in rows}
 
 
 async def get_latest_rates(session: AsyncSession) -> RatesByCode:
