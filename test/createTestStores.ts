@@ -1,3 +1,4 @@
+import { setImmediate as waitForPendingPromises } from 'node:timers/promises';
 import { createApiClient } from '../src/api/apiClient';
 import { loadInstallId } from '../src/api/installId';
 import { openDatabase } from '../src/database/openDatabase';
@@ -5,6 +6,8 @@ import { createStores } from '../src/store/createStores';
 
 /** Builds the stores without rendering. A second call with the same `services` is a restart. */
 export async function createTestStores(services) {
+  // The writes of the previous launch finish first.
+  await waitForPendingPromises();
   const installId = await loadInstallId(services);
   return createStores({
     services,
