@@ -63,6 +63,10 @@ test('first portfolio', async ({ app, page, t, captureScreen }) => {
   await app.pressButton(t('portfolios.name.create'));
   await captureScreen('detail-empty');
   await app.pressButton(t('portfolios.addPurchase'));
+  await app.getControl('textbox', t('portfolios.editor.fee')).fill('-5');
+  await app.pressButton(t('common.save'));
+  await captureScreen('editor-invalid');
+  await app.getControl('textbox', t('portfolios.editor.fee')).clear();
   await app.getControl('textbox', t('portfolios.editor.quantity')).fill('0.25');
   await captureScreen('editor-new');
   await app.pressButton(t('common.save'));
@@ -109,6 +113,12 @@ test('portfolios with history, then a lapse', async ({ app, page, t, captureScre
   await captureScreen('detail-locked');
   await scrollToEnd(page);
   await captureScreen('detail-locked-holdings');
+});
+
+test('only Premium assets on the Free tier', async ({ app, page, captureScreen }) => {
+  await openPortfolios(app, [{ name: 'Imported', purchases: [createPurchase(9, 'ETH', 2, 2000)] }]);
+  await pressRow(page, /^Imported/);
+  await captureScreen('detail-all-locked');
 });
 
 test('long content', async ({ app, page, captureScreen }) => {

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { type Close, type ClosesByAssetCode, mergeCloses } from '../domain/history/close';
 import type { CloseCoverage } from '../domain/history/closeCoverage';
-import type { CloseRequest } from '../domain/history/closeRequest';
-import type { CloseDates, CloseRange } from '../domain/portfolio/requiredCloses';
+import type { CloseDates, CloseRange, CloseRequest } from '../domain/history/closeRequest';
 import type { AppDatabase } from './schema';
 
 export interface CloseTables {
@@ -16,7 +15,7 @@ export interface CloseTables {
   };
 }
 
-/** Reads the cached closes that `request` stands for, and no others. */
+/** Reads the cached closes that `request` selects, and no others. */
 export async function loadCloses(
   database: AppDatabase,
   { ranges = [], dates = [] }: CloseRequest,

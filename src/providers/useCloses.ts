@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { areClosesEqual } from '../domain/history/close';
 import type { CloseRequest, HistoryStatus } from '../domain/history/closeRequest';
 import type { MarketData } from '../domain/history/marketData';
 import type { CloseResult } from '../store/historyStore';
@@ -35,7 +36,8 @@ export function useCloses(request: CloseRequest | null): CloseQuery {
     if (requestJson === null || !isForeground) return;
     let isCurrent = true;
     const publishResult = (result: CloseResult): void => {
-      if (isCurrent) setLastResult({ ...result, requestJson });
+      if (!isCurrent) return;
+      setLastResult((previous) => ({ ...reuseEqualCloses(result, previous), requestJson }));
     };
     // The screen draws its first frame before any close is read.
     void waitForNextFrame()
@@ -58,4 +60,11 @@ export function useCloses(request: CloseRequest | null): CloseQuery {
     status: result?.status ?? 'loading',
     retry: () => setRetryCount((count) => count + 1),
   };
+}
+
+/** Unchanged closes keep their identity, so that a reload does not recalculate every figure. */
+function reuseEqualCloses(result: CloseResult, previous: CloseResult | undefined): CloseResult {
+  return previous && areClosesEqual(previous.closesByAssetCode, result.closesByAssetCode)
+    ? { ...result, closesByAssetCode: previous.closesByAssetCode }
+    : result;
 }

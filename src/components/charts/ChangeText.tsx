@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Change } from '../../domain/history/change';
+import { formatMoneyChange, formatPercentageChange } from '../../domain/history/formatChange';
 import { UNAVAILABLE_TEXT } from '../../domain/money/formatAmount';
-import { type Formatter, useFormatter } from '../../providers/formatter';
+import { useFormatter } from '../../providers/formatter';
+import { useAssetLookup } from '../../providers/selectors';
 import { Text, type TextProps } from '../Text';
 
 const DIRECTIONS = {
@@ -11,11 +13,13 @@ const DIRECTIONS = {
   none: { arrow: '', color: 'textSecondary', onCellColor: 'onCellSecondary' },
 } as const;
 
-interface ChangeTextProps extends Pick<TextProps, 'variant' | 'style'> {
+interface ChangeTextProps extends Pick<TextProps, 'variant'> {
   change: Change | null;
   /** Shows the amount, in this currency, before the percentage. */
   currencyCode?: string;
   suffix?: string;
+  /** Replaces both the figure and `suffix` if there is no figure. */
+  unavailableText?: string;
   /** Takes the colours for the hero's white cell, which are the same in both schemes. */
   isOnCell?: boolean;
 }
@@ -25,47 +29,34 @@ export function ChangeText({
   change,
   currencyCode,
   suffix,
+  unavailableText = UNAVAILABLE_TEXT,
   isOnCell = false,
   variant = 'label',
-  style,
 }: ChangeTextProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const direction = getDirection(change);
+  const { numberFormat } = useFormatter();
+  const getAsset = useAssetLookup();
   const colorKey = isOnCell ? 'onCellColor' : 'color';
-  const figures = (change && formatChange(change, currencyCode, formatter)) ?? UNAVAILABLE_TEXT;
-  const suffixText = suffix ? ` ${suffix}` : '';
+  const neutralProps = { variant, color: DIRECTIONS.none[colorKey] };
+  const formattedChange =
+    change &&
+    (currencyCode
+      ? formatMoneyChange(change, getAsset(currencyCode), numberFormat)
+      : formatPercentageChange(change, numberFormat));
+  if (!formattedChange) return <Text {...neutralProps}>{unavailableText}</Text>;
 
+  const { direction, text } = formattedChange;
+  const suffixText = suffix ? ` ${suffix}` : '';
   return (
     <Text
       role="img"
-      aria-label={t(`charts.change.${direction}`, { figures }) + suffixText}
+      aria-label={t(`charts.change.${direction}`, { figures: text }) + suffixText}
       variant={variant}
       color={DIRECTIONS[direction][colorKey]}
-      style={[{ fontVariant: ['tabular-nums'] }, style]}
+      style={{ fontVariant: ['tabular-nums'] }}
     >
-      {DIRECTIONS[direction].arrow + figures}
-      {suffixText !== '' && (
-        <Text variant={variant} color={DIRECTIONS.none[colorKey]}>
-          {suffixText}
-        </Text>
-      )}
+      {DIRECTIONS[direction].arrow + text}
+      {suffixText !== '' && <Text {...neutralProps}>{suffixText}</Text>}
     </Text>
   );
-}
-
-function getDirection(change: Change | null): keyof typeof DIRECTIONS {
-  if (!change || change.amount.isZero()) return 'none';
-  return change.amount.isPositive() ? 'up' : 'down';
-}
-
-function formatChange(
-  { amount, percentage }: Change,
-  currencyCode: string | undefined,
-  { formatMoney, formatPercent }: Formatter,
-): string | null {
-  const percentageText = percentage && formatPercent(percentage.abs());
-  if (currencyCode === undefined) return percentageText;
-  const amountText = formatMoney(amount.abs(), currencyCode);
-  return percentageText ? `${amountText} (${percentageText})` : amountText;
 }

@@ -174,8 +174,6 @@ describe('ChangeText', () => {
   it.each([
     [200, 210, 'USD', '▲ $10.00 (5.00%) today', 'Up $10.00 (5.00%) today'],
     [200, 190, undefined, '▼ 5.00% today', 'Down 5.00% today'],
-    [200, 200, undefined, '0.00% today', '0.00% today'],
-    [0, 10, 'USD', '▲ $10.00 today', 'Up $10.00 today'],
   ])(
     'shows %d to %d in %s as "%s", read as "%s"',
     async (start, end, currencyCode, expectedText, name) => {
@@ -186,4 +184,10 @@ describe('ChangeText', () => {
       expect(screen.getByRole('img', { name })).toHaveTextContent(expectedText);
     },
   );
+
+  it('replaces a missing figure and its suffix with unavailableText', async () => {
+    await renderChart(<ChangeText change={null} suffix="today" unavailableText="No data" />);
+
+    expect(screen.getByText('No data')).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,5 @@
 import { createCloses, getDate } from './__fixtures__/createMarketData';
-import { findCloseForDate, mergeCloses } from './close';
+import { areClosesEqual, findCloseForDate, mergeCloses } from './close';
 
 describe('findCloseForDate', () => {
   const closes = createCloses({ 2: 10, 3: 11, 6: 12 });
@@ -27,5 +27,17 @@ describe('mergeCloses', () => {
     const closes = createCloses({ 1: 10 });
 
     expect(mergeCloses({ MXN: closes }, { RUB: closes })).toEqual({ MXN: closes, RUB: closes });
+  });
+});
+
+describe('areClosesEqual', () => {
+  it.each([
+    [true, 'a copy', { MXN: createCloses({ 1: 10 }) }],
+    [false, 'a corrected close', { MXN: createCloses({ 1: 11 }) }],
+    [false, 'another date', { MXN: createCloses({ 2: 10 }) }],
+    [false, 'an added close', { MXN: createCloses({ 1: 10, 2: 10 }) }],
+    [false, 'an added asset', { MXN: createCloses({ 1: 10 }), RUB: createCloses({ 1: 10 }) }],
+  ])('is %s for %s', (expected, _, closesByAssetCode) => {
+    expect(areClosesEqual({ MXN: createCloses({ 1: 10 }) }, closesByAssetCode)).toBe(expected);
   });
 });

@@ -20,6 +20,20 @@ export function findCloseForDate(closes: readonly Close[], date: CalendarDate): 
   return close.date >= addCalendarDays(date, -CLOSE_LOOKBACK_DAYS) ? close : undefined;
 }
 
+export function areClosesEqual(first: ClosesByAssetCode, second: ClosesByAssetCode): boolean {
+  return Object.keys({ ...first, ...second }).every((assetCode) => {
+    const firstCloses = first[assetCode] ?? [];
+    const secondCloses = second[assetCode] ?? [];
+    return (
+      firstCloses.length === secondCloses.length &&
+      firstCloses.every(
+        ({ date, close }, index) =>
+          date === secondCloses[index]!.date && close === secondCloses[index]!.close,
+      )
+    );
+  });
+}
+
 /** Combines separately loaded closes. Where both have a date, `second` takes precedence. */
 export function mergeCloses(
   first: ClosesByAssetCode,

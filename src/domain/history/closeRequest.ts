@@ -1,6 +1,17 @@
 import { BASE_CODE } from '../assets/asset';
-import type { CloseDates, CloseRange } from '../portfolio/requiredCloses';
 import { addCalendarDays, type CalendarDate, getUtcDate } from '../time/calendarDate';
+
+/** Selects the latest close on or before `startDate`, however old, and every later close. */
+export interface CloseRange {
+  assetCode: string;
+  startDate: CalendarDate;
+}
+
+/** Selects the latest close on or before each of the ascending `dates`. */
+export interface CloseDates {
+  assetCode: string;
+  dates: CalendarDate[];
+}
 
 export interface CloseRequest {
   ranges?: readonly CloseRange[];

@@ -1,5 +1,5 @@
 import { Decimal } from '../money/decimal';
-import { compareByValueDescending, type Holding } from './calculateHoldings';
+import { compareByValueDescending, type Position } from './calculatePositions';
 
 /** Includes the group of small shares. */
 export const MAX_SHARE_COUNT = 6;
@@ -25,9 +25,9 @@ type UnroundedShare = Omit<AllocationShare, 'percentage'>;
 
 /** Returns each asset's share of the total value. Assets at zero or without a value are omitted. */
 export function calculateAllocation(
-  holdings: readonly Pick<Holding, 'assetCode' | 'value'>[],
+  positions: readonly Pick<Position, 'assetCode' | 'value'>[],
 ): Allocation {
-  const assetShares = [...holdings]
+  const assetShares = [...positions]
     .sort(compareByValueDescending)
     .flatMap(({ assetCode, value }) =>
       value?.isGreaterThan(0) ? { assetCodes: [assetCode], value } : [],

@@ -5,7 +5,8 @@ import type { Decimal } from '../money/decimal';
 import type { CalendarDate } from '../time/calendarDate';
 import type { Purchase } from './purchase';
 
-const MIN_SIGNIFICANT_DIGITS = 7;
+/** The significant digits of a suggested price. */
+export const MIN_PRICE_DIGITS = 7;
 const MIN_DECIMALS = 2;
 
 export type PriceQuery = Pick<Purchase, 'assetCode' | 'priceCurrency' | 'date'>;
@@ -26,7 +27,7 @@ export function findMarketPrice(query: PriceQuery, market: MarketData): MarketPr
   const [closeDate = null] = getCodesNeedingClose(query, market)
     .flatMap((code) => findCloseForDate(market.closesByAssetCode[code] ?? [], date)?.date ?? [])
     .sort();
-  const decimals = Math.max(MIN_DECIMALS, MIN_SIGNIFICANT_DIGITS - 1 - (rate.e ?? 0));
+  const decimals = Math.max(MIN_DECIMALS, MIN_PRICE_DIGITS - 1 - (rate.e ?? 0));
   return { unitPrice: rate.decimalPlaces(decimals), closeDate };
 }
 

@@ -1,5 +1,5 @@
 import { findLatestItem } from '../history/timeSeries';
-import { type Decimal, ZERO } from '../money/decimal';
+import { Decimal, ZERO } from '../money/decimal';
 import type { CalendarDate } from '../time/calendarDate';
 import { groupBy } from './groupBy';
 import type { Purchase } from './purchase';
@@ -70,6 +70,18 @@ export function getHeldAssetCodes(ledgers: readonly Ledger[]): string[] {
 /** Returns the quantity held at the end of `date`. */
 export function getQuantityOnDate(ledger: Ledger, date: CalendarDate): Decimal {
   return findLatestItem(ledger.entries, date)?.heldQuantity ?? ZERO;
+}
+
+/** Returns the largest new sale on `date` that leaves enough for every later sale. */
+export function getSellableQuantity(ledger: Ledger, date: CalendarDate): Decimal {
+  const { entries } = ledger;
+  const laterClosingEntries = entries.filter(
+    (entry, index) => entry.date > date && entry.date !== entries[index + 1]?.date,
+  );
+  return laterClosingEntries.reduce(
+    (quantity, entry) => Decimal.min(quantity, entry.heldQuantity),
+    getQuantityOnDate(ledger, date),
+  );
 }
 
 function appendDateRecords<Item extends Trade>(ledger: Ledger<Item>, records: Item[]): void {

@@ -1,20 +1,9 @@
 import { BASE_CODE } from '../assets/asset';
 import { clampStartDate } from '../history/chartRange';
+import type { CloseDates, CloseRange, CloseRequest } from '../history/closeRequest';
 import type { CalendarDate } from '../time/calendarDate';
 import { groupBy } from './groupBy';
 import type { Ledger } from './ledger';
-
-/** Stands for the latest close on or before `startDate`, however old, and every later close. */
-export interface CloseRange {
-  assetCode: string;
-  startDate: CalendarDate;
-}
-
-/** Stands for the latest close on or before each of the ascending `dates`. */
-export interface CloseDates {
-  assetCode: string;
-  dates: CalendarDate[];
-}
 
 /**
  * Returns the closes that value `ledgers` from `startDate` on. `startDate` is `getRangeStartDate`
@@ -50,7 +39,7 @@ export function getHoldingCloseRequest(
   ledgers: readonly Ledger[],
   currencyCode: string,
   previousCloseDate: CalendarDate,
-): { ranges: CloseRange[]; dates: CloseDates[] } {
+): CloseRequest {
   return {
     ranges: getValueCloseRanges(ledgers, currencyCode, previousCloseDate),
     dates: getCostCloseDates(ledgers, currencyCode),

@@ -1,7 +1,11 @@
+import fc from 'fast-check';
+import { CURRENT_DAY, getDate } from '../history/__fixtures__/createMarketData';
+import { calculateChange } from '../history/change';
 import { Decimal } from '../money/decimal';
 import { createContext, createLedgers } from './__fixtures__/factories';
 import { calculateLedgerHoldings } from './calculateHoldings';
-import { calculateTotalProfit, calculateTotalValue, partitionLedgers } from './totals';
+import { findMarketPrice } from './findMarketPrice';
+import { calculateTotalProfit, calculateTotalValue, isBreakEven, partitionLedgers } from './totals';
 
 const context = createContext({ rates: { BTC: 0.008, EUR: 0.5 } });
 const bitcoinBuy = { quantity: 2 };
@@ -78,5 +82,31 @@ describe('calculateTotalProfit', () => {
     const purchases = [bitcoinBuy, euroBuy, { quantity: -2, unitPrice: 110 }];
 
     expect(getTotalProfit(purchases).realized.toString()).toBe('20');
+  });
+});
+
+describe('isBreakEven', () => {
+  it('is true for any quantity bought at the suggested price', () => {
+    const query = { assetCode: 'BTC', priceCurrency: 'USD', date: getDate(CURRENT_DAY) };
+    const numberArbitrary = fc.double({ min: 1e-8, max: 1e8, noNaN: true });
+
+    fc.assert(
+      fc.property(numberArbitrary, numberArbitrary, (rate, quantity) => {
+        const market = createContext({ rates: { BTC: rate } });
+        const { unitPrice } = findMarketPrice(query, market);
+        const ledgers = createLedgers([{ quantity, unitPrice, day: CURRENT_DAY }]);
+
+        const { unrealized } = calculateTotalProfit(calculateLedgerHoldings(ledgers, market));
+
+        expect(isBreakEven(unrealized)).toBe(true);
+      }),
+    );
+  });
+
+  it.each([
+    [10000, 9999.99],
+    [0, 0.01],
+  ])('is false for a cost of %d and a value of %d', (cost, value) => {
+    expect(isBreakEven(calculateChange(new Decimal(cost), new Decimal(value)))).toBe(false);
   });
 });

@@ -1,10 +1,14 @@
 import { canUseAsset, type Tier } from '../entitlement/tier';
 import { calculateChange, type Change } from '../history/change';
-import type { Decimal } from '../money/decimal';
+import { Decimal } from '../money/decimal';
 import { sumAmounts } from './amounts';
 import type { Holding } from './calculateHoldings';
+import { MIN_PRICE_DIGITS } from './findMarketPrice';
 import { isHeld, type Ledger } from './ledger';
 import { getMarketValue, type ValuationContext } from './valuation';
+
+/** The largest rounding error of a suggested price: half a unit of its last digit. */
+const MAX_ROUNDING_PERCENTAGE = new Decimal(50).shiftedBy(1 - MIN_PRICE_DIGITS);
 
 export interface TierLedgers {
   /** The input of every total and chart. */
@@ -60,4 +64,9 @@ export function calculateTotalProfit(holdings: readonly Holding[]): TotalProfit 
     unrealized: cost && value && calculateChange(cost, value),
     realized: sumAmounts(holdings.map((holding) => holding.realizedPnl)),
   };
+}
+
+/** Returns whether a profit or loss is no larger than that of a purchase at the suggested price. */
+export function isBreakEven({ amount, percentage }: Change): boolean {
+  return percentage?.abs().isLessThanOrEqualTo(MAX_ROUNDING_PERCENTAGE) ?? amount.isZero();
 }

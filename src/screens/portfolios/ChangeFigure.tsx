@@ -1,11 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Skeleton } from '../../components/Skeleton';
 import { ChangeText } from '../../components/charts/ChangeText';
-import { TEXT_STYLES } from '../../theme/typography';
+import { FigureSkeleton } from './FigureSkeleton';
 import type { Valuation } from './useValuation';
-
-// One line high, so that nothing moves when the figure replaces it.
-const SKELETON_STYLE = { width: 96, height: TEXT_STYLES.label.lineHeight - 4, marginVertical: 2 };
 
 interface ChangeFigureProps extends Omit<ComponentProps<typeof ChangeText>, 'currencyCode'> {
   valuation: Valuation;
@@ -18,7 +14,9 @@ export function ChangeFigure({
   isPercentageOnly = false,
   ...props
 }: ChangeFigureProps): ReactNode {
-  if (!props.change && valuation.status === 'loading') return <Skeleton style={SKELETON_STYLE} />;
+  if (!props.change && valuation.status === 'loading') {
+    return <FigureSkeleton variant={props.variant} />;
+  }
   const currencyCode = isPercentageOnly ? undefined : valuation.context.currencyCode;
   return <ChangeText currencyCode={currencyCode} {...props} />;
 }

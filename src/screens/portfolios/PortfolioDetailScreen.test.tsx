@@ -35,7 +35,8 @@ it('lists an asset that is sold in full with its realized profit', async () => {
   await renderPortfolioDetail([BITCOIN_BUY, { quantity: -1, unitPrice: 45000, fee: 100 }]);
 
   expect(screen.getByRole('heading', { name: 'Sold' })).toBeOnTheScreen();
-  expect(getButton(/^Bitcoin/)).toHaveTextContent(/▲ \$14900.00/);
+  expect(getButton(/^Bitcoin/)).toHaveTextContent('BitcoinSold 1 Dec 2026▲ $14900.00');
+  expect(screen.getByText('▲ $14900.00 realized')).toBeOnTheScreen();
 });
 
 it("converts the cost at the purchase date's close after a change of currency", async () => {

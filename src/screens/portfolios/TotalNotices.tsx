@@ -4,15 +4,9 @@ import { Banner } from '../../components/Banner';
 import { StaleRatesBanner } from '../../components/StaleRatesBanner';
 import { useManualRefresh } from '../../components/useManualRefresh';
 import { getHeldAssetCodes } from '../../domain/portfolio/ledger';
-import type { TierLedgers, TotalValue } from '../../domain/portfolio/totals';
 import { useStoreState } from '../../providers/stores';
 import { useOpenPaywall } from '../../providers/useOpenPaywall';
-import type { Valuation } from './useValuation';
-
-export interface TotalFigures extends TierLedgers {
-  total: TotalValue;
-  valuation: Valuation;
-}
+import type { TotalFigures } from './usePortfolioFigures';
 
 /** The banners that qualify a total: how old its rates are, and what it excludes. */
 export function TotalNotices({ figures }: { figures: TotalFigures }): ReactNode {

@@ -9,7 +9,7 @@ import {
   restartApp,
   setControls,
 } from '../../../test/renderApp';
-import { renderPortfolioDetail, renderPortfolios } from '../../../test/renderPortfolios';
+import { getButton, renderPortfolioDetail, renderPortfolios } from '../../../test/renderPortfolios';
 import * as closeRepository from '../../database/closeRepository';
 import * as purchaseRepository from '../../database/purchaseRepository';
 import * as marketData from '../../domain/history/marketData';
@@ -58,24 +58,25 @@ it('reads one month of a ten-year cache for the list, the holdings and the 1M ch
   expect(screen.getByText('1 BTC at $1000.00')).toBeOnTheScreen();
 });
 
-it('shows the total in the list and the detail before any close is read', async () => {
+it('shows the total and the value of each holding before any close is read', async () => {
   jest.spyOn(closeRepository, 'loadCloses').mockReturnValue(new Promise(() => {}));
 
   await renderPortfolios([{ purchases: PURCHASES }]);
   await pressButton('$50500.00');
 
   expect(screen.getByText('$50500.00')).toBeOnTheScreen();
+  expect(getButton(/^Bitcoin/)).toHaveTextContent('Bitcoin$50000.001 BTC');
   expect(screen.getByRole('progressbar', { name: 'Loading the chart' })).toBeOnTheScreen();
 });
 
-it('converts no amount again on the minute tick', async () => {
+it('converts no amount again while the rates and the closes are unchanged', async () => {
   const convertOnDate = jest.spyOn(marketData, 'convertOnDate');
   const services = await renderPortfolioDetail(PURCHASES);
   await pressButton(/^Bitcoin/);
-  await setControls(services, { networkMonitor: { isOnline: false }, clock: { offsetHours: 0.1 } });
   expect(convertOnDate).toHaveBeenCalled();
   convertOnDate.mockClear();
 
+  await setControls(services, { networkMonitor: { isOnline: false }, clock: { offsetHours: 0.1 } });
   await advanceTime(millisecondsInMinute);
 
   expect(screen.getByText(/Rates from 6 min ago/)).toBeOnTheScreen();

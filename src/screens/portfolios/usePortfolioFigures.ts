@@ -1,16 +1,36 @@
 import { useMemo } from 'react';
 import { getUsableCurrency } from '../../domain/entitlement/tier';
+import type { Change } from '../../domain/history/change';
+import { calculateDailyChange } from '../../domain/portfolio/calculateDailyChange';
 import { calculateLedgerHoldings, type Holding } from '../../domain/portfolio/calculateHoldings';
+import { calculatePositions, type Position } from '../../domain/portfolio/calculatePositions';
 import type { Ledger } from '../../domain/portfolio/ledger';
 import { getHoldingCloseRequest } from '../../domain/portfolio/requiredCloses';
-import { calculateTotalValue, partitionLedgers } from '../../domain/portfolio/totals';
+import {
+  calculateTotalProfit,
+  calculateTotalValue,
+  partitionLedgers,
+  type TierLedgers,
+  type TotalProfit,
+  type TotalValue,
+} from '../../domain/portfolio/totals';
 import { useTier } from '../../providers/selectors';
-import type { TotalFigures } from './TotalNotices';
-import { usePreviousCloseDate, useValuation } from './useValuation';
+import { usePreviousCloseDate, useValuation, type Valuation } from './useValuation';
+
+const UNAVAILABLE_PROFIT: TotalProfit = { unrealized: null, realized: null };
+
+/** The figures of one portfolio or of several. */
+export interface TotalFigures extends TierLedgers {
+  valuation: Valuation;
+  total: TotalValue;
+  dailyChange: Change | null;
+}
 
 export interface PortfolioFigures extends TotalFigures {
-  /** Null until the cached closes have been read. `total` does not wait for them. */
+  positions: Position[];
+  /** Null until the cached closes have been read. `total` and `positions` do not wait for them. */
   holdings: Holding[] | null;
+  profit: TotalProfit;
 }
 
 /** Values `allLedgers`, which belong to one portfolio, in that portfolio's own currency. */
@@ -32,11 +52,16 @@ export function usePortfolioFigures(
   );
   const valuation = useValuation(currencyCode, request);
   const { context, hasReadCache } = valuation;
-  const total = useMemo(() => calculateTotalValue(ledgers, context), [ledgers, context]);
-  const holdings = useMemo(
-    () => (hasReadCache ? calculateLedgerHoldings(ledgers, context) : null),
-    [hasReadCache, ledgers, context],
-  );
+  const figures = useMemo(() => {
+    const holdings = hasReadCache ? calculateLedgerHoldings(ledgers, context) : null;
+    return {
+      total: calculateTotalValue(ledgers, context),
+      dailyChange: calculateDailyChange(ledgers, previousCloseDate, context),
+      positions: holdings ?? calculatePositions(ledgers, context),
+      holdings,
+      profit: holdings ? calculateTotalProfit(holdings) : UNAVAILABLE_PROFIT,
+    };
+  }, [hasReadCache, ledgers, previousCloseDate, context]);
 
-  return { ledgers, lockedLedgers, valuation, total, holdings };
+  return { ledgers, lockedLedgers, valuation, ...figures };
 }

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { UNAVAILABLE_TEXT } from '../../../domain/money/formatAmount';
-import { isHeld, type Ledger } from '../../../domain/portfolio/ledger';
-import { calculateTotalProfit } from '../../../domain/portfolio/totals';
+import { hasSales, isHeld, type Ledger } from '../../../domain/portfolio/ledger';
 import { useFormatter } from '../../../providers/formatter';
 import { ChangeFigure } from '../ChangeFigure';
-import { ChangeRows } from '../ChangeRows';
-import { FigureRow } from '../FigureRow';
+import { FigureSkeleton } from '../FigureSkeleton';
 import { useFormatUnits } from '../useFormatUnits';
 import type { PortfolioFigures } from '../usePortfolioFigures';
+import { FigureRow } from './FigureRow';
 
 interface HoldingCardProps {
   ledger: Ledger;
@@ -19,7 +18,7 @@ interface HoldingCardProps {
 }
 
 export function HoldingCard({ ledger, figures }: HoldingCardProps): ReactNode {
-  const { holdings, total, valuation } = figures;
+  const { dailyChange, holdings, profit, total, valuation } = figures;
   const { currencyCode } = valuation.context;
   const { t } = useTranslation();
   const { formatMoney, formatUnitPrice } = useFormatter();
@@ -39,19 +38,30 @@ export function HoldingCard({ ledger, figures }: HoldingCardProps): ReactNode {
             </Text>
           </FigureRow>
           <FigureRow label={t('portfolios.figures.averagePrice')}>
-            <Text variant="label">
-              {avgPrice ? formatUnitPrice(avgPrice, currencyCode) : UNAVAILABLE_TEXT}
-            </Text>
+            {!avgPrice && valuation.status === 'loading' ? (
+              <FigureSkeleton />
+            ) : (
+              <Text variant="label">
+                {avgPrice ? formatUnitPrice(avgPrice, currencyCode) : UNAVAILABLE_TEXT}
+              </Text>
+            )}
           </FigureRow>
           <FigureRow label={t('portfolios.figures.profit')}>
-            <ChangeFigure
-              change={holdings && calculateTotalProfit(holdings).unrealized}
-              valuation={valuation}
-            />
+            <ChangeFigure change={profit.unrealized} valuation={valuation} />
+          </FigureRow>
+          <FigureRow label={t('portfolios.figures.today')}>
+            <ChangeFigure change={dailyChange} valuation={valuation} />
           </FigureRow>
         </>
       )}
-      <ChangeRows figures={figures} />
+      {hasSales(ledger) && (
+        <FigureRow label={t('portfolios.figures.realizedProfit')}>
+          <ChangeFigure
+            change={profit.realized && { amount: profit.realized, percentage: null }}
+            valuation={valuation}
+          />
+        </FigureRow>
+      )}
     </ListCard>
   );
 }

@@ -17,7 +17,7 @@ export function LockedAsset({ assetCode }: { assetCode: string }): ReactNode {
         message={t('portfolios.asset.locked.message')}
       >
         <Button
-          title={t('portfolios.notices.unlock')}
+          title={t('portfolios.asset.locked.unlock')}
           onPress={() => openPaywall({ kind: 'asset', assetCode })}
         />
       </EmptyState>

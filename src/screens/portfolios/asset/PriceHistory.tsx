@@ -63,8 +63,9 @@ export function PriceHistory({ assetCode, figures }: PriceHistoryProps): ReactNo
           change={query.series?.change ?? null}
           valuation={{ ...valuation, status: query.status }}
           suffix={startDate && t('portfolios.asset.since', { date: formatDate(startDate) })}
+          unavailableText={t('portfolios.asset.changeUnavailable')}
         />
-        {holding && <LastCloseNote holding={holding} />}
+        {holding?.lastCloseDate && <LastCloseNote date={holding.lastCloseDate} />}
       </View>
       <PairSeriesChart
         baseCode={assetCode}

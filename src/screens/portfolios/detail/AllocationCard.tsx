@@ -2,38 +2,54 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { DonutChart } from '../../../components/charts/DonutChart';
 import {
   type AllocationShare,
   calculateAllocation,
 } from '../../../domain/portfolio/calculateAllocation';
-import type { Holding } from '../../../domain/portfolio/calculateHoldings';
+import type { Position } from '../../../domain/portfolio/calculatePositions';
 import { useFormatter } from '../../../providers/formatter';
 import { useTheme } from '../../../providers/theme';
 import { SERIES_COLORS } from '../../../theme/colors';
 import { useIsLargeText } from '../useIsLargeText';
+
+const DONUT_SIZE = 92;
+
+interface AllocationCardProps {
+  positions: readonly Position[];
+  /** Shows a skeleton for the donut, so that the screen's first frame does not load Victory. */
+  isLoading: boolean;
+}
 
 function getShareColor({ assetCodes }: AllocationShare, index: number): string {
   return SERIES_COLORS[assetCodes.length > 1 ? SERIES_COLORS.length - 1 : index]!;
 }
 
 export const AllocationCard = memo(function AllocationCard({
-  holdings,
-}: {
-  holdings: readonly Holding[];
-}): ReactNode {
+  positions,
+  isLoading,
+}: AllocationCardProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { formatAssetName, formatPercent } = useFormatter();
   const isLargeText = useIsLargeText();
-  const { shares, percentageDecimals } = calculateAllocation(holdings);
+  const { shares, percentageDecimals } = calculateAllocation(positions);
   if (shares.length === 0) return null;
 
   const colors = shares.map(getShareColor);
   return (
     <Card style={tw.style('items-center gap-5 py-3', !isLargeText && 'flex-row')}>
-      <DonutChart values={shares.map(({ value }) => value.toNumber())} colors={colors} size={92} />
+      {isLoading ? (
+        <Skeleton style={tw`size-[${DONUT_SIZE}px] rounded-full`} />
+      ) : (
+        <DonutChart
+          values={shares.map(({ value }) => value.toNumber())}
+          colors={colors}
+          size={DONUT_SIZE}
+        />
+      )}
       <View
         role="list"
         aria-label={t('portfolios.detail.allocation')}

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../../components/AssetIcon';
 import { PremiumBadge } from '../../../components/Badge';
-import type { Holding } from '../../../domain/portfolio/calculateHoldings';
-import { isHeld, type Ledger } from '../../../domain/portfolio/ledger';
+import type { Ledger } from '../../../domain/portfolio/ledger';
 import { useFormatter } from '../../../providers/formatter';
 import { useOpenPaywall } from '../../../providers/useOpenPaywall';
 import { ChangeFigure } from '../ChangeFigure';
@@ -12,22 +11,21 @@ import { MoneyText } from '../MoneyText';
 import { RecordRow } from '../RecordRow';
 import { useFormatUnits } from '../useFormatUnits';
 import type { Valuation } from '../useValuation';
+import type { PartialHolding } from './useHoldingListItems';
 
 interface HoldingRowProps {
-  holding: Holding;
+  holding: PartialHolding;
   valuation: Valuation;
   onPress(): void;
 }
 
-/** Shows the unrealized profit, or the realized one for an asset that is sold in full. */
 export function HoldingRow({ holding, valuation, onPress }: HoldingRowProps): ReactNode {
-  const { assetCode, avgPrice, quantity, value } = holding;
+  const { assetCode, avgPrice, pnl, quantity, value } = holding;
   const { currencyCode } = valuation.context;
   const { t } = useTranslation();
   const { formatAssetName, formatUnitPrice } = useFormatter();
   const formatUnits = useFormatUnits();
   const units = formatUnits(quantity, assetCode);
-  const profit = isHeld(holding) ? holding.pnl : holding.realizedPnl;
 
   return (
     <RecordRow
@@ -46,14 +44,35 @@ export function HoldingRow({ holding, valuation, onPress }: HoldingRowProps): Re
       }
       subtitleFigure={
         <ChangeFigure
-          change={profit && { amount: profit, percentage: null }}
+          change={pnl ? { amount: pnl, percentage: null } : null}
           valuation={valuation}
         />
       }
       onPress={onPress}
     >
-      <LastCloseNote holding={holding} />
+      {holding.lastCloseDate && <LastCloseNote date={holding.lastCloseDate} />}
     </RecordRow>
+  );
+}
+
+/** An asset that is sold in full, with the date of its last sale and its realized profit. */
+export function SoldHoldingRow({ holding, valuation, onPress }: HoldingRowProps): ReactNode {
+  const { assetCode, entries, realizedPnl } = holding;
+  const { t } = useTranslation();
+  const { formatAssetName, formatDate } = useFormatter();
+  return (
+    <RecordRow
+      icon={<AssetIcon code={assetCode} />}
+      title={formatAssetName(assetCode)}
+      subtitle={t('portfolios.asset.sell', { date: formatDate(entries[entries.length - 1]!.date) })}
+      subtitleFigure={
+        <ChangeFigure
+          change={realizedPnl ? { amount: realizedPnl, percentage: null } : null}
+          valuation={valuation}
+        />
+      }
+      onPress={onPress}
+    />
   );
 }
 

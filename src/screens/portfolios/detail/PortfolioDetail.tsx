@@ -2,20 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListCard } from '../../../components/ListRow';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { Skeleton } from '../../../components/Skeleton';
+import { isHeld } from '../../../domain/portfolio/ledger';
 import { useAppNavigation } from '../../../providers/navigation';
 import { useTheme } from '../../../providers/theme';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
-import { ChangeRows } from '../ChangeRows';
 import { CostNotice } from '../CostNotice';
 import { RefreshableList } from '../RefreshableList';
 import { SectionHeading } from '../SectionHeading';
 import { TotalNotices } from '../TotalNotices';
 import { usePortfolioFigures } from '../usePortfolioFigures';
 import { AllocationCard } from './AllocationCard';
-import { HoldingRow, LockedHoldingRow } from './HoldingRow';
+import { HoldingRow, LockedHoldingRow, SoldHoldingRow } from './HoldingRow';
 import { LockedCurrencyNotice } from './LockedCurrencyNotice';
 import { PortfolioTotal } from './PortfolioTotal';
 import { ValueChart } from './ValueChart';
@@ -27,7 +25,6 @@ export function PortfolioDetail({ portfolio }: { portfolio: LoadedPortfolio }): 
   const navigation = useAppNavigation();
   const figures = usePortfolioFigures(portfolio.ledgers, portfolio.displayCurrency);
   const items = useHoldingListItems(figures);
-  const hasFigures = figures.ledgers.length > 0;
 
   function renderItem({ item }: { item: HoldingListItem }): ReactElement {
     if (item.type === 'heading') {
@@ -35,11 +32,10 @@ export function PortfolioDetail({ portfolio }: { portfolio: LoadedPortfolio }): 
     }
     const openAsset = (): void =>
       navigation.navigate('AssetDetail', { portfolioId: portfolio.id, assetCode: item.key });
-    return item.type === 'holding' ? (
-      <HoldingRow holding={item.holding} valuation={figures.valuation} onPress={openAsset} />
-    ) : (
-      <LockedHoldingRow ledger={item.ledger} onUnlock={openAsset} />
-    );
+    if (item.type === 'locked')
+      return <LockedHoldingRow ledger={item.ledger} onUnlock={openAsset} />;
+    const Row = isHeld(item.holding) ? HoldingRow : SoldHoldingRow;
+    return <Row holding={item.holding} valuation={figures.valuation} onPress={openAsset} />;
   }
 
   if (portfolio.purchases.length === 0) {
@@ -68,22 +64,17 @@ export function PortfolioDetail({ portfolio }: { portfolio: LoadedPortfolio }): 
           <TotalNotices figures={figures} />
           <LockedCurrencyNotice currencyCode={portfolio.displayCurrency} />
           <CostNotice figures={figures} />
-          {hasFigures && <ValueChart figures={figures} />}
-          {figures.holdings ? (
-            <AllocationCard holdings={figures.holdings} />
-          ) : (
-            <Skeleton style={tw`h-30 rounded-card`} />
-          )}
+          {figures.ledgers.length > 0 && <ValueChart figures={figures} />}
+          <AllocationCard positions={figures.positions} isLoading={figures.holdings === null} />
         </View>
       }
-      ListFooterComponent={
-        hasFigures ? (
-          <ListCard>
-            <ChangeRows figures={figures} />
-          </ListCard>
-        ) : null
+      ListEmptyComponent={
+        <EmptyState
+          illustration="lock-closed"
+          title={t('portfolios.detail.allLocked')}
+          message={t('portfolios.asset.locked.message')}
+        />
       }
-      ListFooterComponentStyle={tw`pt-3`}
     />
   );
 }

@@ -1,55 +1,58 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { isHeld } from '../../../domain/portfolio/ledger';
-import { calculateTotalProfit } from '../../../domain/portfolio/totals';
+import { hasSales, isHeld } from '../../../domain/portfolio/ledger';
 import { useTheme } from '../../../providers/theme';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
 import { ChangeFigure } from '../ChangeFigure';
+import { DailyChangeFigure } from '../DailyChangeFigure';
 import { MoneyText } from '../MoneyText';
 import { PortfolioMenuButton } from '../menu/PortfolioMenuButton';
 import type { PortfolioFigures } from '../usePortfolioFigures';
+import { UnrealizedProfit } from './UnrealizedProfit';
 
 interface PortfolioTotalProps {
   portfolio: LoadedPortfolio;
   figures: PortfolioFigures;
 }
 
-/** The total and the unrealized profit, beside the portfolio's menu. */
+/** The total, the profits and today's change, with the portfolio's menu. */
 export function PortfolioTotal({ portfolio, figures }: PortfolioTotalProps): ReactNode {
-  const { holdings, ledgers, total, valuation } = figures;
+  const { dailyChange, ledgers, profit, total, valuation } = figures;
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const profit = holdings && calculateTotalProfit(holdings).unrealized;
-  const isProfitUnavailable = !profit && valuation.status !== 'loading';
-  const suffix = t(
-    profit?.amount.isLessThan(0) ? 'portfolios.detail.loss' : 'portfolios.detail.profit',
-  );
+  const hasHeldAssets = ledgers.some(isHeld);
 
   return (
-    <View style={tw`flex-row items-center gap-3`}>
-      <View style={tw`flex-1`}>
+    <View>
+      <View style={tw`flex-row items-center gap-3`}>
         <MoneyText
           variant="display"
           value={total.value}
           currencyCode={valuation.context.currencyCode}
+          style={tw`flex-1`}
         />
-        {isProfitUnavailable ? (
-          <Text variant="label" color="textSecondary">
-            {t('portfolios.detail.profitUnavailable')}
-          </Text>
-        ) : (
-          ledgers.some(isHeld) && (
-            <ChangeFigure change={profit} valuation={valuation} suffix={suffix} />
-          )
+        <PortfolioMenuButton
+          portfolio={portfolio}
+          label={t('portfolios.options')}
+          background="surfaceMuted"
+        />
+      </View>
+      {hasHeldAssets && <UnrealizedProfit figures={figures} />}
+      <View style={tw`flex-row flex-wrap gap-x-3 pt-1`}>
+        {hasHeldAssets && (
+          <DailyChangeFigure variant="caption" change={dailyChange} valuation={valuation} />
+        )}
+        {ledgers.some(hasSales) && (
+          <ChangeFigure
+            variant="caption"
+            change={profit.realized && { amount: profit.realized, percentage: null }}
+            valuation={valuation}
+            suffix={t('portfolios.detail.realized')}
+            unavailableText={t('portfolios.detail.realizedUnavailable')}
+          />
         )}
       </View>
-      <PortfolioMenuButton
-        portfolio={portfolio}
-        label={t('portfolios.options')}
-        background="surfaceMuted"
-      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/Text';
@@ -6,6 +6,7 @@ import { TextLink } from '../../../components/TextLink';
 import { NumberField } from '../../../components/forms/NumberField';
 import { ZERO } from '../../../domain/money/decimal';
 import { formatFieldText } from '../../../domain/money/fieldText';
+import { getSellableQuantity } from '../../../domain/portfolio/ledger';
 import { useFormatter } from '../../../providers/formatter';
 import { useTheme } from '../../../providers/theme';
 import { useFormatUnits } from '../useFormatUnits';
@@ -24,10 +25,16 @@ export function QuantityField({
   const { numberFormat } = useFormatter();
   const formatUnits = useFormatUnits();
   const { ref, value, error, onChange } = usePurchaseField(form, 'quantity');
-  const [side, assetCode] = useWatch({ control: form.control, name: ['side', 'assetCode'] });
+  const [side, assetCode, date] = useWatch({
+    control: form.control,
+    name: ['side', 'assetCode', 'date'],
+  });
   const isNewSale = side === 'sell' && !editedPurchase;
-  const heldQuantity =
-    portfolio.ledgers.find((item) => item.assetCode === assetCode)?.quantity ?? ZERO;
+  const ledger = portfolio.ledgers.find((item) => item.assetCode === assetCode);
+  const sellableQuantity = useMemo(
+    () => (ledger ? getSellableQuantity(ledger, date) : ZERO),
+    [ledger, date],
+  );
 
   /** A minus sign moves to the Buy/Sell switch, so that the two never disagree. */
   function changeText(text: string): void {
@@ -44,17 +51,17 @@ export function QuantityField({
       error={error}
       hint={
         isNewSale
-          ? t('portfolios.editor.held', { quantity: formatUnits(heldQuantity, assetCode) })
+          ? t('portfolios.editor.sellable', { quantity: formatUnits(sellableQuantity, assetCode) })
           : undefined
       }
       suffix={
         <>
-          {isNewSale && !heldQuantity.isZero() && (
+          {isNewSale && !sellableQuantity.isZero() && (
             <TextLink
               role="button"
               title={t('portfolios.editor.sellAll')}
               style={tw`items-center`}
-              onPress={() => onChange(formatFieldText(heldQuantity, numberFormat))}
+              onPress={() => onChange(formatFieldText(sellableQuantity, numberFormat))}
             />
           )}
           <Text color="textSecondary">{assetCode}</Text>

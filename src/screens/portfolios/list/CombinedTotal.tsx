@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../providers/theme';
-import { ChangeFigure } from '../ChangeFigure';
+import { DailyChangeFigure } from '../DailyChangeFigure';
 import { MoneyText } from '../MoneyText';
-import type { CombinedFigures } from './useCombinedFigures';
+import type { TotalFigures } from '../usePortfolioFigures';
 
 interface CombinedTotalProps {
-  figures: CombinedFigures;
+  figures: TotalFigures;
   style: StyleProp<ViewStyle>;
 }
 
@@ -30,12 +30,7 @@ export function CombinedTotal({ figures, style }: CombinedTotalProps): ReactNode
         currencyCode={currencyCode}
       />
       <View style={tw`mt-2 max-w-full self-start rounded-sheet bg-cell px-3 py-1.5`}>
-        <ChangeFigure
-          isOnCell
-          change={dailyChange}
-          valuation={valuation}
-          suffix={t('portfolios.today')}
-        />
+        <DailyChangeFigure isOnCell change={dailyChange} valuation={valuation} />
       </View>
     </View>
   );

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { DonutChart } from '../../../components/charts/DonutChart';
 import { useAppNavigation } from '../../../providers/navigation';
+import { DonutIllustration } from './DonutIllustration';
 import { PortfoliosHero } from './PortfoliosHero';
-
-const ILLUSTRATION_SHARES = [68, 21, 11];
 
 export function NoPortfolios({ onAdd }: { onAdd(): void }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +15,7 @@ export function NoPortfolios({ onAdd }: { onAdd(): void }): ReactNode {
       <PortfoliosHero hasPortfolios={false} onAdd={onAdd} />
       <ScrollContent>
         <EmptyState
-          illustration={<DonutChart values={ILLUSTRATION_SHARES} size={80} />}
+          illustration={<DonutIllustration />}
           hasAssetIcons
           title={t('portfolios.empty.title')}
           message={t('portfolios.empty.message')}

@@ -10,7 +10,7 @@ import { partitionLedgers } from '../../../domain/portfolio/totals';
 import { useTier } from '../../../providers/selectors';
 import { useTheme } from '../../../providers/theme';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
-import { ChangeFigure } from '../ChangeFigure';
+import { DailyChangeFigure } from '../DailyChangeFigure';
 import { MoneyText } from '../MoneyText';
 import { PortfolioMenuButton } from '../menu/PortfolioMenuButton';
 import { usePreviousCloseDate, type Valuation } from '../useValuation';
@@ -61,12 +61,7 @@ export function PortfolioCard({
             </Text>
             <MoneyText value={total.value} currencyCode={context.currencyCode} />
             {assetCount > 0 && (
-              <ChangeFigure
-                isPercentageOnly
-                change={dailyChange}
-                valuation={valuation}
-                suffix={t('portfolios.today')}
-              />
+              <DailyChangeFigure isPercentageOnly change={dailyChange} valuation={valuation} />
             )}
           </View>
           {assetCount > 0 && (

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import type { Change } from '../../../domain/history/change';
 import { calculateDailyChange } from '../../../domain/portfolio/calculateDailyChange';
 import { getValueCloseRanges } from '../../../domain/portfolio/requiredCloses';
 import { getSummaryStartDate } from '../../../domain/portfolio/summarizePortfolio';
@@ -7,15 +6,11 @@ import { calculateTotalValue, partitionLedgers } from '../../../domain/portfolio
 import { useDisplayCurrency, useTier } from '../../../providers/selectors';
 import { useCurrentDate } from '../../../providers/useCurrentDate';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
-import type { TotalFigures } from '../TotalNotices';
+import type { TotalFigures } from '../usePortfolioFigures';
 import { usePreviousCloseDate, useValuation } from '../useValuation';
 
-export interface CombinedFigures extends TotalFigures {
-  dailyChange: Change | null;
-}
-
 /** Values all `portfolios` in the display currency. Its `valuation` also serves each card. */
-export function useCombinedFigures(portfolios: readonly LoadedPortfolio[]): CombinedFigures {
+export function useCombinedFigures(portfolios: readonly LoadedPortfolio[]): TotalFigures {
   const tier = useTier();
   const currencyCode = useDisplayCurrency();
   const previousCloseDate = usePreviousCloseDate();

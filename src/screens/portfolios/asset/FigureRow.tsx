@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { useTheme } from '../../providers/theme';
+import { Text } from '../../../components/Text';
+import { useTheme } from '../../../providers/theme';
 
 /** A labelled figure in a `ListCard`. A figure that does not fit beside `label` moves below it. */
 export function FigureRow({ label, children }: { label: string; children: ReactNode }): ReactNode {
