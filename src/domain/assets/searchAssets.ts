@@ -1,5 +1,5 @@
-import { foldText } from '../currencyWords/words';
 import type { Language } from '../settings/settings';
+import { foldText } from '../text/foldText';
 import type { Asset } from './asset';
 
 /** Listed before the other assets, in this order. */

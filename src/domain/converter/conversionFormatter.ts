@@ -6,11 +6,10 @@ import {
   isOperator,
   tokenizeExpression,
 } from '../expression/tokenizeExpression';
-import type { Decimal } from '../money/decimal';
+import { type Decimal, ONE } from '../money/decimal';
 import { formatAmount, UNAVAILABLE_TEXT } from '../money/formatAmount';
 import { Fraction } from '../money/fraction';
 import { applySeparators, type NumberFormat } from '../money/numberFormat';
-import { convertAmount } from '../rates/convertAmount';
 import type { RatesPerUsd } from '../rates/rateSnapshot';
 import { type AmountInput, getExpression } from './amountInput';
 
@@ -36,15 +35,8 @@ export interface FormattedConversion {
 export function createConversionFormatter(
   options: ConversionOptions,
 ): (input: AmountInput) => FormattedConversion {
-  const { source, targets, ratesPerUsd, numberFormat, feeFactor } = options;
-  const assets = [source, ...targets];
-  const rates: Record<string, Fraction> = {};
-  for (const { code } of assets) {
-    // With the fee in the targets' rates, a keystroke does no extra work for it.
-    const hasFee = feeFactor !== undefined && code !== source.code;
-    const rate = hasFee ? ratesPerUsd[code]?.times(feeFactor) : ratesPerUsd[code];
-    if (rate) rates[code] = Fraction.fromDecimal(rate);
-  }
+  const { source, targets, numberFormat } = options;
+  const targetRows = targets.map((asset) => ({ asset, rate: getExactRate(asset.code, options) }));
 
   return (input) => {
     const evaluation = evaluateToFraction(getExpression(input));
@@ -53,22 +45,35 @@ export function createConversionFormatter(
     if (evaluation.kind === 'empty') amount = EMPTY_AMOUNT;
 
     const amountTextByCode: Record<string, string> = {};
-    for (const asset of assets) {
-      const value = amount && convertAmount(amount, source.code, asset.code, rates);
-      amountTextByCode[asset.code] = value
-        ? formatAmount(value, asset, numberFormat)
-        : UNAVAILABLE_TEXT;
+    for (const { asset, rate } of targetRows) {
+      amountTextByCode[asset.code] =
+        amount && rate ? formatAmount(amount.times(rate), asset, numberFormat) : UNAVAILABLE_TEXT;
     }
 
     // A single typed number displays as typed, so `1.` and `1.50` keep their last character.
     const typedNumber = input.typedText || '0';
-    const isTypedNumber = input.carriedValue === '' && isNumberToken(typedNumber) && !isCapped;
-    if (isTypedNumber) amountTextByCode[source.code] = applySeparators(typedNumber, numberFormat);
+    if (input.carriedValue === '' && isNumberToken(typedNumber) && !isCapped) {
+      amountTextByCode[source.code] = applySeparators(typedNumber, numberFormat);
+      return { expressionText: '', amountTextByCode, isCapped };
+    }
 
-    const hasExpression = !isTypedNumber && input.typedText !== '';
-    const expressionText = hasExpression ? formatExpression(input, source, numberFormat) : '';
+    amountTextByCode[source.code] = amount
+      ? formatAmount(amount, source, numberFormat)
+      : UNAVAILABLE_TEXT;
+    const expressionText = input.typedText && formatExpression(input, source, numberFormat);
     return { expressionText, amountTextByCode, isCapped };
   };
+}
+
+/** Returns the units of `targetCode` per source unit, with the fee, or null if a rate is missing. */
+function getExactRate(
+  targetCode: string,
+  { source, ratesPerUsd, feeFactor = ONE }: ConversionOptions,
+): Fraction | null {
+  const sourceRate = ratesPerUsd[source.code];
+  const targetRate = ratesPerUsd[targetCode];
+  if (!sourceRate || !targetRate) return null;
+  return Fraction.fromDecimal(targetRate.times(feeFactor)).div(Fraction.fromDecimal(sourceRate));
 }
 
 function formatExpression(input: AmountInput, source: Asset, numberFormat: NumberFormat): string {

@@ -1,6 +1,7 @@
+import { foldText } from '../text/foldText';
 import { CURRENCY_CODES } from './currencyCodes';
 import { findCurrencyName } from './currencyNames';
-import { foldText, splitWords } from './words';
+import { splitWords } from './words';
 
 /** A currency as written beside an amount. */
 export interface CurrencyMark {
@@ -83,6 +84,7 @@ const SYMBOL_PATTERN = new RegExp(`[${SYMBOL_CHARACTERS}]`);
 /** Reads `word` as a currency sign, code or name. Returns null for any other word. */
 export function findCurrencyMark(word: string): CurrencyMark | null {
   if (word === '') return null;
+  if (word === '$') return { code: null, isBareDollar: true };
 
   const sign = word.replace(/[. ]/g, '');
   const lowercaseSign = sign.toLowerCase();

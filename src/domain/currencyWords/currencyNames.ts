@@ -1,5 +1,6 @@
+import { foldText } from '../text/foldText';
 import { AMERICAN_PESO_CODES, DOLLAR_CODES } from './currencyCodes';
-import { foldText, inflectRussianNouns, inflectWords, splitWords } from './words';
+import { inflectRussianNouns, inflectWords, splitWords } from './words';
 
 const SOFT_ENDINGS = 'ь я ю ем е и ей ям ями ях';
 const FEMININE_ENDINGS = '- а ы е у ой ам ами ах';

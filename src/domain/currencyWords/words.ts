@@ -1,11 +1,3 @@
-/** Lowercases `text` and removes its accents. */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** Splits a whitespace-separated word list. */
 export function splitWords(wordList: string): string[] {
   return wordList.match(/\S+/g) ?? [];

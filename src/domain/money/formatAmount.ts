@@ -60,7 +60,8 @@ interface RoundedNumber {
 
 function roundAmount(value: Roundable, asset: Asset, format: NumberFormat): RoundedNumber {
   const { prefix, digits } = roundForDisplay(value, getDisplayDecimals(asset, format));
-  const trimmedDigits = asset.kind === 'crypto' ? digits.replace(/\.?0+$/, '') : digits;
+  const hasPadding = asset.kind === 'crypto' && digits.endsWith('0');
+  const trimmedDigits = hasPadding ? digits.replace(/\.?0+$/, '') : digits;
   return { prefix, digits: applySeparators(trimmedDigits, format) };
 }
 
@@ -69,7 +70,7 @@ function roundForDisplay(value: Roundable, decimals: number): RoundedNumber {
   const text = value.toFixed(decimals);
   const isNegative = text.startsWith('-');
   const digits = isNegative ? text.slice(1) : text;
-  if (value.isZero() || Number(digits) !== 0) return { prefix: isNegative ? '-' : '', digits };
+  if (Number(digits) !== 0 || value.isZero()) return { prefix: isNegative ? '-' : '', digits };
   return { prefix: isNegative ? '>-' : '<', digits: `${digits.slice(0, -1)}1` };
 }
 

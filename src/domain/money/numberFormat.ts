@@ -31,7 +31,7 @@ export function getLocaleNumberFormat(locale: string): NumberFormat {
 
 /** Applies the separators of `format` to unsigned `digits` that use a dot decimal. */
 export function applySeparators(digits: string, format: NumberFormat): string {
-  if (format.groupSeparator === '') return digits.replace('.', format.decimalSeparator);
+  if (format.groupSeparator === '' && format.decimalSeparator === '.') return digits;
 
   const dotIndex = digits.indexOf('.');
   let groupEnd = dotIndex === -1 ? digits.length : dotIndex;

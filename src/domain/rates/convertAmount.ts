@@ -1,18 +1,13 @@
 import { type Decimal, ONE } from '../money/decimal';
 import type { RatesPerUsd } from './rateSnapshot';
 
-interface Arithmetic<Value> {
-  times(factor: Value): Value;
-  div(divisor: Value): Value;
-}
-
 /** Returns `amount × rate[targetCode] / rate[sourceCode]`, or null if a rate is missing. */
-export function convertAmount<Value extends Arithmetic<Value>>(
-  amount: Value,
+export function convertAmount(
+  amount: Decimal,
   sourceCode: string,
   targetCode: string,
-  ratesPerUsd: Record<string, Value>,
-): Value | null {
+  ratesPerUsd: RatesPerUsd,
+): Decimal | null {
   if (sourceCode === targetCode) return amount;
   const sourceRate = ratesPerUsd[sourceCode];
   const targetRate = ratesPerUsd[targetCode];

@@ -1,7 +1,7 @@
 import { HOMOGRAPH_CODES } from '../currencyWords/currencyCodes';
 import { type CurrencyMark, findCurrencyMark } from '../currencyWords/currencyMarks';
 import { findCurrencyName } from '../currencyWords/currencyNames';
-import { foldText } from '../currencyWords/words';
+import { foldText } from '../text/foldText';
 
 interface AdjacentCurrency {
   mark: CurrencyMark | null;
@@ -62,6 +62,8 @@ function isProductWord(word: string, prefix: string, suffix: string): boolean {
 
 /** The `PEN` of `PEN $2.50` is always a word; that of `PEN 2.50` is a code if `allowsHomograph`. */
 function readMark(word: string, allowsHomograph: boolean): CurrencyMark | null {
+  if (word === '') return null;
+
   const sign = word.trim();
   if (!HOMOGRAPH_CODES.has(sign.slice(0, 3).toUpperCase())) return findCurrencyMark(sign);
   if (sign.endsWith(' $')) return findCurrencyMark('$');

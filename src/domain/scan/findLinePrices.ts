@@ -5,8 +5,8 @@ import { parseNumber } from '../money/separators';
 import { findAdjacentCurrency } from './findAdjacentCurrency';
 import { findScaleSuffix } from './findScaleSuffix';
 import {
+  findCentsSeparator,
   findPriceEvidence,
-  hasCents,
   isPurchaseThreshold,
   isSpecification,
   type PriceEvidence,
@@ -61,21 +61,23 @@ function readPrice(text: string, startIndex: number, endIndex: number): LinePric
   if (scale && !mark) return null;
   if (prefixLength === 0 && suffix !== '' && isSpecification(digits + suffix)) return null;
 
+  const label = prefix.toLowerCase();
   const evidence = mark
     ? 'currency'
-    : findPriceEvidence({ prefix: prefix.toLowerCase(), digits, suffix: suffix.toLowerCase() });
-  if (evidence === null || isPurchaseThreshold(prefix.toLowerCase())) return null;
+    : findPriceEvidence({ prefix: label, digits, suffix: suffix.toLowerCase() });
+  if (evidence === null || isPurchaseThreshold(label)) return null;
 
   const allowsThreeDecimals = scale !== null || THREE_DECIMAL_CODES.has(mark?.code ?? '');
   const ambiguousSeparator = allowsThreeDecimals ? 'decimal' : 'grouping';
-  const number = parseNumber(digits, { ambiguousSeparator });
+  const decimalSeparator = findCentsSeparator(digits);
+  const number = parseNumber(digits, { decimalSeparator, ambiguousSeparator });
   const amount = scale ? number?.shiftedBy(scale.exponent) : number;
   if (!amount || amount.gt(MAX_AMOUNT)) return null;
   return {
     amount,
     mark,
     evidence,
-    hasCents: hasCents(digits),
+    hasCents: decimalSeparator !== undefined,
     startIndex: startIndex - prefixLength,
     endIndex: suffixIndex + suffixLength,
   };

@@ -50,16 +50,17 @@ function estimateSlope(boxes: Box[]): number {
 
 function getNeighborOffsets(boxes: Box[]): Offset[] {
   const sortedBoxes = [...boxes].sort((first, second) => first.y - second.y);
-  return sortedBoxes.flatMap((box, index) =>
-    sortedBoxes
-      .slice(index + 1, index + 1 + NEIGHBOR_COUNT)
-      .filter((other) => other.x >= box.x + box.width || box.x >= other.x + other.width)
-      .map((other) => {
-        const height = Math.min(box.height, other.height);
-        return {
-          x: (getCenterX(other) - getCenterX(box)) / height,
-          y: (getCenterY(other) - getCenterY(box)) / height,
-        };
-      }),
-  );
+  const offsets: Offset[] = [];
+  sortedBoxes.forEach((box, index) => {
+    for (const other of sortedBoxes.slice(index + 1, index + 1 + NEIGHBOR_COUNT)) {
+      const isSideBySide = other.x >= box.x + box.width || box.x >= other.x + other.width;
+      if (!isSideBySide) continue;
+      const height = Math.min(box.height, other.height);
+      offsets.push({
+        x: (getCenterX(other) - getCenterX(box)) / height,
+        y: (getCenterY(other) - getCenterY(box)) / height,
+      });
+    }
+  });
+  return offsets;
 }

@@ -30,6 +30,9 @@ const LOOK_ALIKES: Record<string, string> = {
   я: '[яr9]',
 };
 
+/** Spares every keyword a comparison at each digit and space. A digit may be a look-alike. */
+const WORD_START = /(?:^|[^a-zа-яà-ÿ])(?=\d{0,2}[a-zа-я])/.source;
+
 /**
  * Compiles whitespace-separated regular expressions into one that finds any of them at the start
  * of a word of lowercase text. `_` stands for optional separators and `>` for the end of a word.
@@ -42,5 +45,5 @@ export function createKeywordPattern(keywords: string, suffixSource = ''): RegEx
     .replace(/\((?!\?)/g, '(?:')
     .replace(/_/g, '[ .-]*')
     .replace(/>/g, '(?![a-zа-яà-ÿ])');
-  return new RegExp(`(?:^|[^a-zа-яà-ÿ])(?:${source})${suffixSource}`);
+  return new RegExp(`${WORD_START}(?:${source})${suffixSource}`);
 }

@@ -70,6 +70,7 @@ const REWRITES: Rewrite[] = [
   ...CENTS_NOTATIONS.map(createCentsRewrite),
 ];
 
+const IRREGULAR_SPACE_PATTERN = /\s\s+|[^\S ]/g;
 /** Most receipt lines end in an ordinary price. They skip the rewrites, for speed. */
 const ORDINARY_PRICE_PATTERN = /(?:^|[$=]|[^.,] )\d+[.,]\d\d$/;
 
@@ -79,7 +80,7 @@ export function appendCents(integerText: string, centsText: string): string {
 
 /** Rewrites the notations of price tags, and common recognition errors, as ordinary numbers. */
 export function normalizePriceText(text: string): string {
-  const cleanText = restoreRubleSign(text).replace(/\s+/g, ' ').trim();
+  const cleanText = restoreRubleSign(text).replace(IRREGULAR_SPACE_PATTERN, ' ').trim();
   if (ORDINARY_PRICE_PATTERN.test(cleanText)) return cleanText;
 
   return REWRITES.reduce(

@@ -1,4 +1,5 @@
 import { splitWords } from '../currencyWords/words';
+import type { DecimalSeparator } from '../money/separators';
 import { createKeywordPattern } from './keywordPattern';
 
 /** Why a number is taken for a price, from the strongest reason to the weakest. */
@@ -52,9 +53,9 @@ const THRESHOLD_LABEL_PATTERN = createKeywordPattern(
 const DAY = /[0-3]\d\.(0[1-9]|1[0-2])/.source;
 const HOUR = /[0-2]?\d\.[03]0/.source;
 // The dates of an offer and opening hours look like amounts with cents: до 15.01, 10.00-22.00.
-const PERIOD_PATTERN = createKeywordPattern(
-  `(до|по|until|hasta(_el)?)\\s${DAY} ${DAY}\\s?[-–]\\s?${DAY} ${HOUR}[-–]${HOUR}`,
-);
+const DAY_OR_HOUR_PATTERN = new RegExp(`^(?:${DAY}|${HOUR})$`);
+const END_DATE_PATTERN = createKeywordPattern('до по until hasta(_el)?', `\\s${DAY}`);
+const RANGE_PATTERN = new RegExp(`${DAY} ?[-–] ?${DAY}|${HOUR}[-–]${HOUR}`);
 
 // `1080p` is a resolution, although `450p` is how a recognizer reads a price in rubles.
 const SPECIFICATION_PATTERN = /^(?:(?:720|1080|1440|2160|4320)[pi]|[234]d)(?![.a-z])/i;
@@ -62,7 +63,6 @@ const SPECIFICATION_PATTERN = /^(?:(?:720|1080|1440|2160|4320)[pi]|[234]d)(?![.a
 // Digits joined to other digits: 12/28/2026, 22:17, 555-0142.
 const JOINED_PREFIX_PATTERN = /(?:\d[-/:]|[#№+©] ?|\d\) ?)$/;
 const JOINED_SUFFIX_PATTERN = /^(?:[-/:]\d| \d\d[ -]\d\d(?![\d.,]))/;
-const CENTS_PATTERN = /[.,]\d\d$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(?:[ .,'’]\d{3})+$/;
 // A leading zero, a barcode, or a nine-digit phone number in groups.
 const IDENTIFIER_PATTERN = /^(?:0\d+$|\d{8}|\d{3} \d{3} \d{3}$|\d+(?: \d{3}){3})/;
@@ -93,12 +93,20 @@ export function isIdentifierLabel(prefix: string): boolean {
   return IDENTIFIER_LABEL_PATTERN.test(prefix);
 }
 
+/** Returns the separator before the last two of `digits`, if there is one. */
+export function findCentsSeparator(digits: string): DecimalSeparator | undefined {
+  const character = digits[digits.length - 3];
+  return character === '.' || character === ',' ? character : undefined;
+}
+
 export function hasCents(digits: string): boolean {
-  return CENTS_PATTERN.test(digits);
+  return findCentsSeparator(digits) !== undefined;
 }
 
 function isInPeriod({ prefix, digits, suffix }: NumberContext): boolean {
-  return /^\d\d?\.\d\d$/.test(digits) && PERIOD_PATTERN.test(prefix + digits + suffix);
+  if (!DAY_OR_HOUR_PATTERN.test(digits)) return false;
+  const text = prefix + digits + suffix;
+  return END_DATE_PATTERN.test(text) || RANGE_PATTERN.test(text);
 }
 
 function startsWithUnitOrMonth(suffix: string): boolean {

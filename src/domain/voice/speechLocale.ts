@@ -1,7 +1,8 @@
-import { foldText, splitWords } from '../currencyWords/words';
+import { splitWords } from '../currencyWords/words';
 import { Decimal } from '../money/decimal';
 import type { DecimalSeparator } from '../money/separators';
 import { type Language, LANGUAGES } from '../settings/settings';
+import { foldText } from '../text/foldText';
 import type { Token, ValueToken } from './token';
 import { ENGLISH } from './vocabularies/english';
 import { RUSSIAN } from './vocabularies/russian';

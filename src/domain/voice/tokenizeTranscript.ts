@@ -2,9 +2,9 @@ import { DOLLAR_SIGN_CODES, HOMOGRAPH_CODES } from '../currencyWords/currencyCod
 import { findCurrencyMark, SYMBOL_CHARACTERS } from '../currencyWords/currencyMarks';
 import { type CurrencyName, findCurrencyName } from '../currencyWords/currencyNames';
 import { findNationalityRegion } from '../currencyWords/nationalities';
-import { foldText } from '../currencyWords/words';
 import { Decimal, ZERO } from '../money/decimal';
 import { type DecimalSeparator, parseNumber } from '../money/separators';
+import { foldText } from '../text/foldText';
 import type { SpeechLocale } from './speechLocale';
 import { isNumeric, type Token } from './token';
 
