@@ -1,12 +1,8 @@
 // Emulates the system's text size, which react-native-web fixes at 100%.
 
-/** Makes the served bundle report the `fontScale` that `setFontScale` sets. */
-export async function enableFontScale(page) {
-  await page.route('**/index*.bundle?*', async (route) => {
-    const bundle = await (await route.fetch()).text();
-    const body = bundle.replace(/fontScale: ?1,/g, 'fontScale: globalThis.kursoFontScale ?? 1,');
-    await route.fulfill({ contentType: 'text/javascript; charset=utf-8', body });
-  });
+/** Makes `bundle` report the `fontScale` that `setFontScale` sets. */
+export function patchFontScale(bundle) {
+  return bundle.replace(/fontScale: ?1,/g, 'fontScale: globalThis.kursoFontScale ?? 1,');
 }
 
 /** Sizes every rendered text as a phone does, by its `allowFontScaling` and `maxFontSizeMultiplier`. */
