@@ -4,5 +4,4 @@ import type { SecureStorage } from '../../src/services/secureStorage/SecureStora
 export const browserSecureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
-  deleteItem: async (key) => localStorage.removeItem(key),
 };

@@ -14,7 +14,6 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.INTERNET',
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.RECORD_AUDIO',
-  'android.permission.VIBRATE',
 ];
 
 export function checkAndroidProject(projectDirectory: string): void {

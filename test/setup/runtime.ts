@@ -10,3 +10,6 @@ delete Intl.DisplayNames;
 delete Intl.Segmenter;
 delete Intl.Locale;
 delete Intl.NumberFormat.prototype.formatToParts;
+delete Array.prototype.toSorted;
+delete String.prototype.isWellFormed;
+delete String.prototype.toWellFormed;
