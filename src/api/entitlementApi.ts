@@ -11,11 +11,10 @@ const replySchema: z.ZodType<ApiSchemas['Entitlement']> = z.object({
   verifiedAt: z.iso.datetime({ offset: true }),
 });
 
-/** Resolves to the server's decision on `receipt`. Rejects if the server made none. */
+/** Resolves to the server's decision on `submission`. Rejects if the server made none. */
 export async function postReceipt(
   api: ApiClient,
-  receipt: string,
+  submission: ApiSchemas['ReceiptSubmission'],
 ): Promise<ApiSchemas['Entitlement']> {
-  const body: ApiSchemas['ReceiptSubmission'] = { receipt };
-  return replySchema.parse((await api.post('/entitlement/verify', body)).data);
+  return replySchema.parse((await api.post('/entitlement/verify', submission)).data);
 }

@@ -8,13 +8,15 @@ import {
 } from '../database/analyticsRepository';
 import type { StoreContext } from './StoreContext';
 import type { Stores } from './Stores';
-import { shareInFlight } from './shareInFlight';
+import { createSerialQueue } from './createSerialQueue';
 
 interface AnalyticsState {
   /** Queues an event. Without consent it does nothing. */
   trackEvent(name: AnalyticsEvent['name']): void;
   /** Sends the queued events. After a failure they stay queued. */
   flushEvents(): Promise<void>;
+  /** Runs `operation` after the current flush, and holds back the next until it settles. */
+  runBetweenFlushes(operation: () => Promise<void>): Promise<void>;
 }
 
 export type AnalyticsStore = StoreApi<AnalyticsState>;
@@ -26,6 +28,8 @@ export function createAnalyticsStore(
   { api, getDatabase, services }: StoreContext,
   { settings }: Pick<Stores, 'settings'>,
 ): AnalyticsStore {
+  // A flush or a withdrawal of consent must see every event that was tracked before it.
+  const runInOrder = createSerialQueue();
   const hasConsent = (): boolean => settings.getState().settings.analyticsConsent === 'granted';
 
   async function sendQueuedEvents(): Promise<void> {
@@ -39,15 +43,16 @@ export function createAnalyticsStore(
   }
 
   settings.subscribe(() => {
-    if (!hasConsent()) deleteAllEvents(getDatabase()).catch(ignoreError);
+    if (!hasConsent()) runInOrder(() => deleteAllEvents(getDatabase())).catch(ignoreError);
   });
 
   return createStore<AnalyticsState>(() => ({
     trackEvent(name) {
       if (!hasConsent()) return;
       const occurredAt = services.clock.getCurrentTime().toISOString();
-      enqueueEvent(getDatabase(), { name, occurredAt }).catch(ignoreError);
+      runInOrder(() => enqueueEvent(getDatabase(), { name, occurredAt })).catch(ignoreError);
     },
-    flushEvents: shareInFlight(() => sendQueuedEvents().catch(ignoreError)),
+    flushEvents: () => runInOrder(sendQueuedEvents).catch(ignoreError),
+    runBetweenFlushes: runInOrder,
   }));
 }

@@ -10,11 +10,20 @@ export interface EntitlementRecord {
   pendingReceipt: string | null;
   /** The receipt behind Premium. The store stops listing it when the subscription ends. */
   activeReceipt: string | null;
+  /** False once the user has deleted their server data, which a verification must not undo. */
+  mayCreateInstallation: boolean;
 }
+
+const EMPTY_RECORD: EntitlementRecord = {
+  entitlement: null,
+  pendingReceipt: null,
+  activeReceipt: null,
+  mayCreateInstallation: true,
+};
 
 export async function loadEntitlementRecord(storage: SecureStorage): Promise<EntitlementRecord> {
   const json = await storage.getItem(STORAGE_KEY);
-  if (json === null) return { entitlement: null, pendingReceipt: null, activeReceipt: null };
+  if (json === null) return EMPTY_RECORD;
   return JSON.parse(json, (key, value) =>
     value && DATE_FIELDS.includes(key) ? new Date(value) : value,
   );
@@ -22,10 +31,10 @@ export async function loadEntitlementRecord(storage: SecureStorage): Promise<Ent
 
 export function saveEntitlementRecord(
   storage: SecureStorage,
-  { entitlement, pendingReceipt, activeReceipt }: EntitlementRecord,
+  { entitlement, pendingReceipt, activeReceipt, mayCreateInstallation }: EntitlementRecord,
 ): Promise<void> {
   return storage.setItem(
     STORAGE_KEY,
-    JSON.stringify({ entitlement, pendingReceipt, activeReceipt }),
+    JSON.stringify({ entitlement, pendingReceipt, activeReceipt, mayCreateInstallation }),
   );
 }

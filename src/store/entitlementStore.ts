@@ -22,6 +22,10 @@ interface EntitlementState extends EntitlementRecord {
   submitReceipt(receipt: string): Promise<VerificationResult>;
   /** Verifies the pending receipt, if any, and the store's current one. */
   verifyEntitlement(): Promise<void>;
+  /** Runs `operation` after the current verification, and holds back the next until it settles. */
+  runBetweenVerifications(operation: () => Promise<void>): Promise<void>;
+  /** Stops verifications from creating the installation, after the server has erased it. */
+  detachFromServer(): Promise<void>;
 }
 
 export type EntitlementStore = StoreApi<EntitlementState>;
@@ -47,7 +51,8 @@ export async function createEntitlementStore(
   }
 
   async function verifyReceipt(receipt: string): Promise<VerificationResult> {
-    const reply = await postReceipt(api, receipt).catch(() => null);
+    const { mayCreateInstallation } = store.getState();
+    const reply = await postReceipt(api, { receipt, mayCreateInstallation }).catch(() => null);
     if (reply === null) return 'unreachable';
 
     const { premium, plan, isFamilyShared } = reply;
@@ -79,6 +84,8 @@ export async function createEntitlementStore(
       return runInOrder(() => verifyReceipt(receipt));
     },
     verifyEntitlement: () => runInOrder(verifyKnownReceipts),
+    runBetweenVerifications: runInOrder,
+    detachFromServer: () => updateRecord({ mayCreateInstallation: false }),
   }));
 
   device.subscribe(updateTier);

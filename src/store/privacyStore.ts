@@ -12,16 +12,27 @@ export type PrivacyStore = StoreApi<PrivacyState>;
 
 export function createPrivacyStore(
   { api }: StoreContext,
-  { alerts, settings }: Pick<Stores, 'alerts' | 'settings'>,
+  stores: Pick<Stores, 'alerts' | 'analytics' | 'entitlement' | 'settings'>,
 ): PrivacyStore {
+  const { alerts, analytics, entitlement, settings } = stores;
+
+  /** A sync can wait for a verification, so its queue is entered first to avoid a deadlock. */
+  function runBetweenServerWrites(operation: () => Promise<void>): Promise<void> {
+    const { runBetweenSyncs } = alerts.getState();
+    const { runBetweenVerifications } = entitlement.getState();
+    const { runBetweenFlushes } = analytics.getState();
+    return runBetweenSyncs(() => runBetweenVerifications(() => runBetweenFlushes(operation)));
+  }
+
+  /** Also stops the automatic writes, each of which would create the installation again. */
+  async function eraseInstallation(): Promise<void> {
+    await deleteInstallation(api);
+    settings.getState().updateSettings({ analyticsConsent: 'denied' });
+    await entitlement.getState().detachFromServer();
+    await alerts.getState().detachFromServer();
+  }
+
   return createStore<PrivacyState>(() => ({
-    // A concurrent alert sync would create the installation again.
-    deleteServerData: () =>
-      alerts.getState().runBetweenSyncs(async () => {
-        await deleteInstallation(api);
-        // So would the next analytics event.
-        settings.getState().updateSettings({ analyticsConsent: 'denied' });
-        await alerts.getState().detachFromServer();
-      }),
+    deleteServerData: () => runBetweenServerWrites(eraseInstallation),
   }));
 }
