@@ -210,6 +210,33 @@ describe("the server's state", () => {
   });
 });
 
+describe('a refused registration', () => {
+  it("is repeated with the device's offset, and the alert is uploaded", async () => {
+    const { saveAndSync, server } = await createAlertHarness({
+      locale: { timeZone: 'GMT+00:00' },
+      routes: {
+        'PUT /installation': ({ body }) => ({ status: body.timeZone === 'Etc/GMT+0' ? 204 : 422 }),
+      },
+    });
+
+    const id = await saveAndSync();
+
+    expect(server.alertsById.get(id)).toMatchObject({ state: 'active' });
+  });
+
+  it('does not hold back a pause', async () => {
+    const { saveAndSync, actions, routes, server, stores } = await createAlertHarness();
+    const id = await saveAndSync();
+    routes['PUT /installation'] = () => ({ status: 422 });
+    stores.settings.getState().updateSettings({ language: 'ru' });
+
+    await actions.pauseAlert(id);
+    await actions.syncAlerts();
+
+    expect(server.alertsById.get(id)).toMatchObject({ state: 'paused' });
+  });
+});
+
 describe('a failed upload', () => {
   it.each([
     [403, 'premium_required', 'premiumRequired'],

@@ -30,6 +30,10 @@ function isActive(alert: Alert): boolean {
   return alert.state === 'active' && alert.pendingChange !== 'delete';
 }
 
+function isPauseOfServerAlert({ pendingChange, serverId, state }: Alert): boolean {
+  return pendingChange === 'save' && serverId !== null && state === 'paused';
+}
+
 export function createAlertSync(
   context: StoreContext,
   { collection, entitlement, registration }: Dependencies,
@@ -76,8 +80,10 @@ export function createAlertSync(
     await refreshPushState();
     // Deletions free up the server's limit for new alerts.
     await sendChanges((alert) => alert.pendingChange === 'delete');
+    // A refused registration must not keep a paused alert firing.
+    await sendChanges(isPauseOfServerAlert);
     await refreshRegistration();
-    await sendChanges((alert) => alert.pendingChange === 'save');
+    await sendChanges((alert) => alert.pendingChange === 'save' && !isPauseOfServerAlert(alert));
   }
 
   async function runSync(): Promise<void> {

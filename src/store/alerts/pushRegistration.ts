@@ -1,5 +1,7 @@
+import { getSyncError } from '../../api/alertSyncErrors';
 import { type Installation, putInstallation } from '../../api/installationApi';
 import type { PushError } from '../../domain/alerts/alert';
+import { getFixedTimeZone } from '../../domain/alerts/fixedTimeZone';
 import type { PushPermission, PushToken } from '../../services/push/Push';
 import type { StoreContext } from '../StoreContext';
 import type { Stores } from '../Stores';
@@ -21,14 +23,27 @@ export function createPushRegistration(
   let pushToken: PushToken | null = null;
   // Not persisted, so each launch restores a token that the server has discarded.
   let sentJson: string | null = null;
+  let refusedTimeZone: string | null = null;
+
+  function getTimeZone(): string {
+    const { timeZone } = device.getState().localePreferences;
+    if (timeZone !== refusedTimeZone) return timeZone;
+    return getFixedTimeZone(-services.clock.getCurrentTime().getTimezoneOffset());
+  }
 
   function getInstallation(): Installation {
     return {
       language: settings.getState().settings.language,
-      timeZone: device.getState().localePreferences.timeZone,
+      timeZone: getTimeZone(),
       // Null would remove the token that the server has from an earlier launch.
       push: pushToken ?? undefined,
     };
+  }
+
+  async function sendInstallation(): Promise<void> {
+    const installation = getInstallation();
+    await putInstallation(api, installation);
+    sentJson = JSON.stringify(installation);
   }
 
   return {
@@ -46,9 +61,16 @@ export function createPushRegistration(
     },
     isOutdated: () => JSON.stringify(getInstallation()) !== sentJson,
     async sendRegistration() {
-      const installation = getInstallation();
-      await putInstallation(api, installation);
-      sentJson = JSON.stringify(installation);
+      const { timeZone } = device.getState().localePreferences;
+      refusedTimeZone = null;
+      try {
+        await sendInstallation();
+      } catch (error) {
+        if (getSyncError(error) !== 'invalid') throw error;
+        // The device can report an offset such as `GMT+03:00`, or a zone newer than the server's data.
+        refusedTimeZone = timeZone;
+        await sendInstallation();
+      }
     },
   };
 }
