@@ -59,7 +59,13 @@ test('purchase, then lapse', async ({ app, page, t, captureScreen }) => {
   await captureScreen('unlocked-plan');
   await app.pressButton(t('common.close'));
 
+  await app.setControls({ serverConnection: { mode: 'fail' }, clock: { offsetHours: 8 * 24 } });
+  await app.enterForeground();
+  await captureScreen('unverified-settings');
+
+  await app.setControls({ serverConnection: { mode: 'real' }, clock: { offsetHours: 0 } });
   await app.setControls(LAPSE_CONTROLS);
+  await page.getByText(t('premium.status.ended')).waitFor();
   await captureScreen('lapsed-settings');
   await app.openTab('Converter');
   await captureScreen('lapsed-converter');

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { getPlanStatus } from '../domain/entitlement/planStatus';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { Stores } from '../store/Stores';
@@ -34,9 +35,13 @@ export function startAppTasks(services: Services, stores: Stores): Unsubscribe {
 
   function handleMinute(): void {
     if (!device.getState().isForeground) return;
-    device.setState({ currentTime: clock.getCurrentTime() });
+    const currentTime = clock.getCurrentTime();
+    device.setState({ currentTime });
     void rates.getState().refreshRates();
-    if (entitlement.getState().pendingReceipt) void entitlement.getState().verifyEntitlement();
+    const planStatus = getPlanStatus(entitlement.getState(), currentTime);
+    if (planStatus === 'unverified' || planStatus === 'renewing') {
+      void entitlement.getState().verifyEntitlement();
+    }
   }
 
   const stopConnectivityListener = networkMonitor.onConnectivityChange(handleConnectivity);

@@ -21,6 +21,7 @@ export function CheckoutFooter(props: CheckoutFooterProps): ReactNode {
     <ScreenFooter>
       {notice && (
         <Banner
+          isAnnounced
           tone={ERROR_NOTICES.includes(notice) ? 'error' : 'notice'}
           message={t(`premium.notices.${notice}`)}
         />

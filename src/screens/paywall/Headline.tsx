@@ -5,8 +5,13 @@ import type { PaywallTrigger } from '../../domain/entitlement/paywallTrigger';
 import { capitalizeText } from '../../domain/text/capitalizeText';
 import { useAssetLookup, useSetting } from '../../providers/selectors';
 
+interface HeadlineProps {
+  trigger: PaywallTrigger;
+  variant: 'heading' | 'title';
+}
+
 /** Names what the user tapped. */
-export function Headline({ trigger }: { trigger: PaywallTrigger }): ReactNode {
+export function Headline({ trigger, variant }: HeadlineProps): ReactNode {
   const { t } = useTranslation();
   const getAsset = useAssetLookup();
   const language = useSetting('language');
@@ -18,7 +23,7 @@ export function Headline({ trigger }: { trigger: PaywallTrigger }): ReactNode {
   }
 
   return (
-    <Text role="heading" variant="heading" color="onBrand" maxFontSizeMultiplier={1.4}>
+    <Text role="heading" variant={variant} color="onBrand" maxFontSizeMultiplier={1.4}>
       {getHeadline()}
     </Text>
   );

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
-  enterForeground,
   pressButton,
   pressControl,
   renderApp,
@@ -49,6 +48,15 @@ describe('offer', () => {
     await pressButton('Subscribe for $0.99 a week');
 
     expect(services.billing.controls.getState().productId).toBe('kurso.individual.weekly');
+  });
+
+  it('keeps the billing period when the plan kind changes', async () => {
+    await openPaywall();
+    await pressControl('radio', 'Monthly');
+
+    await pressControl('radio', 'Family');
+
+    expect(screen.getByRole('button', { name: 'Subscribe for $4.99 a month' })).toBeOnTheScreen();
   });
 
   it('selects nothing when closed without a purchase', async () => {
@@ -125,12 +133,12 @@ describe('purchase', () => {
     expect(screen.getByText('Welcome to Premium')).toBeOnTheScreen();
   });
 
-  it('succeeds on foreground once a pending purchase is approved', async () => {
+  it('succeeds within a minute of the approval of a pending purchase', async () => {
     const services = await openPaywall({ purchaseOutcome: 'pending' });
     await pressSubscribe();
     await setControls(services, { billing: { subscription: 'active' } });
 
-    await enterForeground(services);
+    await advanceTime(60_000);
 
     expect(screen.getByText('Welcome to Premium')).toBeOnTheScreen();
   });

@@ -5,10 +5,12 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { BenefitList } from './BenefitList';
 
 export function PaywallSuccess({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(t('premium.success.title'));
   return (
     <StackScreen
       title={t('common.premium')}

@@ -26,7 +26,9 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
   const kinds = [...new Set(plans.map((plan) => plan.kind))];
 
   function selectKind(kind: PlanKind): void {
-    onSelect(plans.find((plan) => plan.kind === kind) ?? selectedPlan);
+    const plansOfKind = plans.filter((plan) => plan.kind === kind);
+    const samePeriodPlan = plansOfKind.find(({ period }) => period === selectedPlan.period);
+    onSelect(samePeriodPlan ?? plansOfKind[0] ?? selectedPlan);
   }
 
   function describePlan(plan: Plan): string {
@@ -54,7 +56,11 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
               title={t(`premium.periods.${plan.period}`)}
               description={describePlan(plan)}
               badge={percentage !== null && <Badge title={t('premium.saving', { percentage })} />}
-              accessory={<Text variant="bodyStrong">{plan.displayPrice}</Text>}
+              accessory={
+                <Text variant="bodyStrong" maxFontSizeMultiplier={1.2}>
+                  {plan.displayPrice}
+                </Text>
+              }
               isSelected={plan.id === selectedPlan.id}
               onPress={() => onSelect(plan)}
             />

@@ -16,8 +16,8 @@ export function RenewalTerms(): ReactNode {
         {t('premium.renewalTerms')}
       </Text>
       <View style={tw`flex-row flex-wrap justify-center gap-x-6`}>
-        <TextLink title={t('common.terms')} onPress={() => openLegalPage('terms')} />
-        <TextLink title={t('common.privacyPolicy')} onPress={() => openLegalPage('privacy')} />
+        <TextLink title={t('premium.terms')} onPress={() => openLegalPage('terms')} />
+        <TextLink title={t('premium.privacy')} onPress={() => openLegalPage('privacy')} />
       </View>
     </View>
   );

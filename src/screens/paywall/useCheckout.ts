@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Plan } from '../../domain/entitlement/plan';
+import { useCurrentTime } from '../../providers/selectors';
 import { useServices } from '../../providers/services';
-import { useStoreActions, useStoreState } from '../../providers/stores';
+import { useStoreActions } from '../../providers/stores';
+import { usePlanStatus } from './usePlanStatus';
 
 type Activity = 'purchasing' | 'restoring' | 'verifying';
 
@@ -27,9 +29,15 @@ export function useCheckout(): Checkout {
   const { billing } = useServices();
   const { submitReceipt, verifyEntitlement } = useStoreActions('entitlement');
   const { trackEvent } = useStoreActions('analytics');
-  const hasPendingReceipt = useStoreState('entitlement', (state) => state.pendingReceipt !== null);
+  const planStatus = usePlanStatus();
+  const currentTime = useCurrentTime();
   const [activity, setActivity] = useState<Activity | null>(null);
   const [notice, setNotice] = useState<CheckoutNotice | null>(null);
+
+  // An approval can arrive while the app stays in the foreground. `currentTime` changes every minute.
+  useEffect(() => {
+    if (notice === 'pending') void verifyEntitlement();
+  }, [notice, currentTime, verifyEntitlement]);
 
   async function runActivity(
     name: Activity,
@@ -61,7 +69,7 @@ export function useCheckout(): Checkout {
     return result === 'active' || result === 'unreachable' ? null : refusalNotice;
   }
 
-  const idleNotice = hasPendingReceipt ? 'unverified' : notice;
+  const idleNotice = planStatus === 'unverified' ? 'unverified' : notice;
   return {
     activity,
     notice: activity === null ? idleNotice : null,

@@ -8,21 +8,21 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useTier } from '../../providers/selectors';
-import { useServices } from '../../providers/services';
 import { useTheme } from '../../providers/theme';
 import { useOpenPaywall } from '../../providers/useOpenPaywall';
+import { useOpenUrl } from '../../providers/useOpenUrl';
 import { BenefitList } from '../paywall/BenefitList';
-import { usePlanStatus } from './usePlanStatus';
+import { usePlanText } from './usePlanText';
 
 const MANAGE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 
 export function PlanCard(): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
   const tier = useTier();
   const openPaywall = useOpenPaywall();
-  const { title, description } = usePlanStatus();
+  const { title, description } = usePlanText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -53,7 +53,7 @@ export function PlanCard(): ReactNode {
           <Button
             variant="secondary"
             title={t('premium.manage')}
-            onPress={() => links.openUrl(MANAGE_SUBSCRIPTIONS_URL)}
+            onPress={() => openUrl(MANAGE_SUBSCRIPTIONS_URL)}
           />
         </Sheet>
       )}
