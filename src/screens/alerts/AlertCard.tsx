@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssetIcon } from '../../components/AssetIcon';
 import { PremiumBadge } from '../../components/Badge';
@@ -15,6 +16,7 @@ import { useAlertActions } from './useAlertActions';
 import { formatPair, useRuleText } from './useRuleText';
 
 export function AlertCard({ alert, onOpenMenu }: { alert: Alert; onOpenMenu(): void }): ReactNode {
+  const { t } = useTranslation();
   const { tw } = useTheme();
   const { editAlert, toggleAlert } = useAlertActions();
   const { rule } = alert;
@@ -27,7 +29,7 @@ export function AlertCard({ alert, onOpenMenu }: { alert: Alert; onOpenMenu(): v
     <Card style={tw`p-0`}>
       <View style={tw`flex-row`}>
         <Touchable
-          aria-label={label}
+          aria-label={isLocked ? `${label}, ${t('common.premium')}` : label}
           style={tw`flex-1 flex-row items-center gap-2.5 py-3.5 pl-4 ${isLocked ? 'pr-4' : ''}`}
           onPress={isLocked ? onOpenMenu : () => editAlert(alert)}
           onLongPress={onOpenMenu}

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { renderAlerts } from '../../../test/alertScreens';
+import { LAPSE_CONTROLS, PREMIUM_CONTROLS } from '../../../test/factories';
+import { createDailyCloses, createHistoryRoute } from '../../../test/historyRoute';
 import { pickTime } from '../../../test/pickDateTime';
-import { enterText, pressButton, pressControl } from '../../../test/renderApp';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  setControls,
+} from '../../../test/renderApp';
 
 async function openNewAlert(options) {
   const result = await renderAlerts(options);
@@ -69,6 +77,38 @@ it("tells the user if the server's rate is already past the target", async () =>
   await pressButton('Save alert');
 
   expect(screen.getByText('Target already passed')).toBeOnTheScreen();
+});
+
+it("ignores the converter's card fee and past date", async () => {
+  await renderAlerts({
+    documents: { cardFee: { percentage: '10', isOn: true } },
+    routes: {
+      'GET /history': createHistoryRoute({ MXN: createDailyCloses('2027-01-05', [0.04]) }),
+    },
+  });
+  await openTab('Converter');
+  await pressButton('Convert on a past date');
+  await enterText('Day', '05');
+  await pressButton('Done');
+  await screen.findByRole('button', { name: /5 Jan/ });
+
+  await openTab('Alerts');
+  await pressButton('Add an alert');
+  await pressButton('Save alert');
+
+  expect(screen.getByText('Once, above 17.27')).toBeOnTheScreen();
+  expect(screen.getByText('Now 17.10, 1.0% to go')).toBeOnTheScreen();
+});
+
+it('saves a pair that was locked during the edit, once the user renews', async () => {
+  const { getServerAlerts, services } = await openNewAlert({ controls: PREMIUM_CONTROLS });
+  await pressButton('Change MXN');
+  await pressControl('radio', /^EUR/);
+  await setControls(services, LAPSE_CONTROLS);
+
+  for (const name of ['Save alert', /^Subscribe/, 'Continue']) await pressButton(name);
+
+  expect(getServerAlerts()).toMatchObject([{ quote: 'EUR' }]);
 });
 
 it('keeps the form after a failed write', async () => {

@@ -34,7 +34,7 @@ export function AlertStatusRow({ alert }: { alert: Alert }): ReactNode {
   return (
     <>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
-        <View style={tw`min-h-touch shrink flex-row items-center gap-1.5`}>
+        <View style={tw`min-h-touch shrink flex-row items-center gap-1.5 py-2.5`}>
           <Icon name={icon} size={16} color={color} />
           <Text variant="label" color={color} style={tw`shrink`}>
             {t(`alerts.status.${label}`)}

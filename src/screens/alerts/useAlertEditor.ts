@@ -44,8 +44,6 @@ export function useAlertEditor({ alertId, base, quote }: StackParams['AlertEdito
   }, [isFinished, navigation]);
 
   async function saveRule(rule: AlertRule): Promise<void> {
-    const assetCode = findLockedCode(rule, tier);
-    if (assetCode) return openPaywall({ kind: 'asset', assetCode });
     if (!alert && alerts.length >= MAX_ALERT_COUNT) {
       return setSaveError(t('alerts.syncErrors.limitReached', { limit: MAX_ALERT_COUNT }));
     }
@@ -59,11 +57,17 @@ export function useAlertEditor({ alertId, base, quote }: StackParams['AlertEdito
     }
   }
 
+  async function saveOrUnlockRule(rule: AlertRule): Promise<void> {
+    const assetCode = findLockedCode(rule, tier);
+    if (assetCode) openPaywall({ kind: 'asset', assetCode }, () => saveRule(rule));
+    else await saveRule(rule);
+  }
+
   return {
     alert,
     form,
     hasChanges: form.isDirty && !isFinished,
     saveError,
-    submitForm: () => form.submitRule(saveRule),
+    submitForm: () => form.submitRule(saveOrUnlockRule),
   };
 }
