@@ -18,7 +18,7 @@ from kurso.entitlements.verifier import (
     VerificationUnavailableError,
 )
 from kurso.errors import ApiError, describe_errors
-from kurso.installations.write_access import CurrentInstallation
+from kurso.installations.write_access import ExistingInstallation, NewCallerDependency
 
 logger = structlog.get_logger()
 
@@ -38,18 +38,27 @@ Verifier = Annotated[ReceiptVerifier, Depends(get_verifier, scope="function")]
 @router.post("/entitlement/verify", responses=describe_errors(401, 429))
 async def verify_entitlement(
     session: SessionDependency,
-    installation: CurrentInstallation,
+    installation: ExistingInstallation,
+    new_caller: NewCallerDependency,
     verifier: Verifier,
     current_time: CurrentTime,
     body: ReceiptSubmission,
 ) -> Entitlement:
     """A 200 reply is final, also when `premium` is false. Any other status decides nothing."""
+    if installation is None:
+        if body.may_create_installation:
+            installation = await new_caller.create_installation()
+        else:
+            await new_caller.enforce_write_limit()
     try:
         transaction = verifier.verify_receipt(body.receipt)
     except InvalidReceiptError as error:
         logger.info("receipt_rejected", reason=str(error))
-        installation.subscription_id = None
+        if installation:
+            installation.subscription_id = None
         return create_entitlement(None, current_time)
+    if installation is None:
+        return await record_transaction(session, transaction, current_time)
     return await subscribe_installation(session, installation, transaction, current_time)
 
 

@@ -11,6 +11,11 @@ EntitlementStatus = Literal["active", "expired", "revoked", "invalid"]
 
 class ReceiptSubmission(Schema):
     receipt: str = Field(min_length=1, description="A StoreKit 2 signed transaction (JWS)")
+    may_create_installation: bool = Field(
+        # A `default` in the document would make the field required in the generated types.
+        default_factory=lambda: True,
+        description="True if omitted. If false, a caller without an installation gets none.",
+    )
 
 
 class StoreNotification(Schema):
