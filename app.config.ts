@@ -16,6 +16,8 @@ const UNUSED_ANDROID_PERMISSIONS = [
   // Images and files come from the system's pickers.
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // expo-haptics: vibration patterns.
+  'android.permission.VIBRATE',
   // expo-network: the IP address.
   'android.permission.ACCESS_WIFI_STATE',
   // expo-secure-store: biometric entries.

@@ -6,6 +6,7 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import type { SqlConnection, SqlValue } from '../services/database/Database';
+import { rollBackTransaction } from './rollBackTransaction';
 
 /** Kysely grants its single connection to one query or transaction at a time. */
 export function createSqliteDialect(connection: SqlConnection): Dialect {
@@ -27,7 +28,7 @@ export function createSqliteDialect(connection: SqlConnection): Dialect {
       acquireConnection: async () => kyselyConnection,
       beginTransaction: () => connection.runScript('BEGIN'),
       commitTransaction: () => connection.runScript('COMMIT'),
-      rollbackTransaction: () => connection.runScript('ROLLBACK'),
+      rollbackTransaction: () => rollBackTransaction(connection),
       releaseConnection: async () => {},
       destroy: async () => {},
     }),

@@ -114,6 +114,16 @@ describe('migrateDatabase', () => {
     expect(service.sqlite.serialize().equals(storedBytes)).toBe(true);
   });
 
+  it('rejects with the original error when SQLite has already rolled back', async () => {
+    const connection = await createNodeDatabase().openConnection();
+    const migration =
+      'CREATE TABLE items (id NOT NULL); INSERT OR ROLLBACK INTO items VALUES (NULL);';
+
+    await expect(migrateDatabase(connection, [migration])).rejects.toMatchObject({
+      code: 'SQLITE_CONSTRAINT_NOTNULL',
+    });
+  });
+
   it('refuses a database from a later release', async () => {
     const connection = await loadFixture(2).openConnection();
 

@@ -1,4 +1,5 @@
 import type { SqlConnection } from '../services/database/Database';
+import { rollBackTransaction } from './rollBackTransaction';
 
 /**
  * Applies the pending `migrations`, each in its own transaction. `PRAGMA user_version` holds the
@@ -22,7 +23,7 @@ export async function migrateDatabase(
       await connection.runScript(`${migrations[version - 1]} PRAGMA user_version = ${version}`);
       await connection.runScript('COMMIT');
     } catch (error) {
-      await connection.runScript('ROLLBACK');
+      await rollBackTransaction(connection);
       throw error;
     }
   }

@@ -1,7 +1,6 @@
 import type { Plan } from '../../domain/entitlement/plan';
 
-export type PurchaseResult =
-  { kind: 'purchased'; receipt: string } | { kind: 'cancelled' | 'pending' };
+type PurchaseResult = { kind: 'purchased'; receipt: string } | { kind: 'cancelled' | 'pending' };
 
 /** The platform store's billing. A receipt is opaque: only the server interprets it. */
 export interface Billing {

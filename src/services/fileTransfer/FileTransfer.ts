@@ -1,6 +1,6 @@
 import type { ExportFile } from '../../domain/importExport/importTypes';
 
-export type PickResult =
+type PickResult =
   | { kind: 'picked'; name: string; bytes: Uint8Array }
   | { kind: 'tooLarge'; name: string }
   | { kind: 'cancelled' };
