@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeArea } from '../../src/components/SafeArea';
 import { ScrollContent } from '../../src/components/ScrollContent';
 import { Text } from '../../src/components/Text';
 import { Touchable } from '../../src/components/Touchable';
@@ -36,11 +37,11 @@ export function DeveloperFrame({
     <SafeAreaProvider>
       <ThemeContext value={PANEL_THEME}>
         <View style={tw`flex-1 overflow-hidden`}>
-          <View aria-hidden={isOpen} style={tw`flex-1`}>
+          <View aria-hidden={isOpen} collapsable={false} style={tw`flex-1`}>
             {children}
           </View>
           {isOpen && (
-            <SafeAreaView edges={['top']} style={tw`absolute inset-0 bg-background`}>
+            <SafeArea edges={['top']} style={tw`absolute inset-0 bg-background`}>
               <ScrollContent>
                 <DeviceSection {...props} />
                 <BillingSection {...props} />
@@ -50,10 +51,10 @@ export function DeveloperFrame({
                 <FileSection {...props} />
                 <WatchSection {...props} />
               </ScrollContent>
-            </SafeAreaView>
+            </SafeArea>
           )}
         </View>
-        <SafeAreaView edges={['bottom']} style={tw`bg-darkCard`}>
+        <SafeArea edges={['bottom']} style={tw`bg-darkCard`}>
           <Touchable
             style={tw`min-h-7 items-center justify-center`}
             hitSlop={8}
@@ -63,7 +64,7 @@ export function DeveloperFrame({
               {isOpen ? 'Back to the app' : `${FEED_LABEL} · Developer panel`}
             </Text>
           </Touchable>
-        </SafeAreaView>
+        </SafeArea>
       </ThemeContext>
     </SafeAreaProvider>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { SafeArea } from '../components/SafeArea';
 import { ScrollContent } from '../components/ScrollContent';
 import { useTheme } from '../providers/theme';
 
@@ -15,7 +15,7 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactNode
   const { t } = useTranslation();
   const { tw } = useTheme();
   return (
-    <SafeAreaView style={tw`flex-1 bg-background`}>
+    <SafeArea edges={['top', 'bottom']} style={tw`flex-1 bg-background`}>
       <ScrollContent>
         <EmptyState
           illustration="construct"
@@ -25,6 +25,6 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactNode
           <Button title={t('common.retry')} onPress={onRetry} />
         </EmptyState>
       </ScrollContent>
-    </SafeAreaView>
+    </SafeArea>
   );
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -21,7 +21,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { tw } = useTheme();
   return (
     <View
-      role="tablist"
+      // VoiceOver announces tabs only as the native children of a 'tabbar', which Android rejects.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      collapsable={false}
       style={[
         tw`flex-row border-t border-border bg-background px-1`,
         { paddingBottom: insets.bottom },

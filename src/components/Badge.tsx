@@ -10,7 +10,7 @@ export function Badge({ title, icon }: { title: string; icon?: IconName }): Reac
   return (
     <View style={tw`flex-row items-center gap-1 rounded-lg bg-accentBackground px-2 py-1`}>
       {icon && <Icon name={icon} size={12} color="accent" />}
-      <Text variant="captionStrong" color="accent">
+      <Text variant="captionStrong" color="accent" style={tw`shrink`}>
         {title}
       </Text>
     </View>

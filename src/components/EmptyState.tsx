@@ -28,8 +28,12 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const { tw } = useTheme();
-  const { height } = useWindowDimensions();
-  const size = Math.round(Math.min(MAX_ILLUSTRATION_SIZE, height * ILLUSTRATION_HEIGHT_RATIO));
+  const { height, fontScale } = useWindowDimensions();
+  const fullSize = Math.min(MAX_ILLUSTRATION_SIZE, height * ILLUSTRATION_HEIGHT_RATIO);
+  // Large text takes space from an icon. A drawing has a fixed size.
+  const size = Math.round(
+    typeof illustration === 'string' ? fullSize / Math.max(fontScale, 1) : fullSize,
+  );
 
   return (
     <View style={tw`w-full max-w-100 grow justify-center gap-2 self-center p-4`}>

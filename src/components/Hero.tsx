@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from '../providers/theme';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton, type IconButtonProps } from './IconButton';
+import { SafeArea } from './SafeArea';
 import { Text } from './Text';
 
 interface HeroProps {
@@ -19,7 +19,7 @@ interface HeroProps {
 export function Hero({ title, actions, children, style }: HeroProps): ReactNode {
   const { tw } = useTheme();
   return (
-    <SafeAreaView edges={['top']} style={[tw`rounded-b-sheet bg-brand`, style]}>
+    <SafeArea edges={['top']} style={[tw`rounded-b-sheet bg-brand`, style]}>
       <FocusedStatusBar style="dark" />
       <View style={tw`min-h-16 flex-row items-center gap-2 px-4 py-2`}>
         <View style={tw`flex-1`}>
@@ -34,7 +34,7 @@ export function Hero({ title, actions, children, style }: HeroProps): ReactNode 
         {actions}
       </View>
       {children}
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 

@@ -7,6 +7,9 @@ import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** Above this scale, a long Russian word is wider than the row on a narrow phone. */
+const MAX_ROW_FONT_SCALE = 1.5;
+
 /** An outlined card of `ListRow`s. Each row draws its top divider, and the first is clipped. */
 export function ListCard({ children }: { children: ReactNode }): ReactNode {
   const { tw } = useTheme();
@@ -42,11 +45,21 @@ export function ListRow({
     >
       <Icon name={icon} color={isDestructive ? 'loss' : 'accent'} />
       <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-3`}>
-        <Text variant="bodyMedium" color={isDestructive ? 'loss' : 'text'} style={tw`shrink`}>
+        <Text
+          variant="bodyMedium"
+          color={isDestructive ? 'loss' : 'text'}
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+          style={tw`shrink`}
+        >
           {title}
         </Text>
         {value !== undefined && (
-          <Text variant="detail" color="textSecondary" style={tw`shrink`}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+            style={tw`shrink`}
+          >
             {value}
           </Text>
         )}

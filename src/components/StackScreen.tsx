@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../providers/navigation';
 import { useTheme } from '../providers/theme';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton } from './IconButton';
+import { SafeArea } from './SafeArea';
 import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
 
@@ -29,7 +29,7 @@ export function StackScreen({
   const { tw, scheme } = useTheme();
   const navigation = useAppNavigation();
   return (
-    <SafeAreaView edges={['top', 'bottom']} style={tw`flex-1 bg-background`}>
+    <SafeArea edges={['top', 'bottom']} style={tw`flex-1 bg-background`}>
       <FocusedStatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
         <View style={tw`min-h-16 flex-row items-center gap-3 pl-1.5 pr-4`}>
@@ -38,13 +38,19 @@ export function StackScreen({
             label={t(`common.${exitAction}`)}
             onPress={() => navigation.goBack()}
           />
-          <Text role="heading" variant="title" numberOfLines={2} style={tw`flex-1 text-right`}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={tw`flex-1 text-right`}
+          >
             {title}
           </Text>
         </View>
         <View style={tw`flex-1`}>{children}</View>
         {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </SafeArea>
   );
 }

@@ -25,6 +25,8 @@ function ToastContent({ type, text1, isVisible }: ToastConfigParams<unknown>): R
   return (
     <View
       aria-hidden={!isVisible}
+      // A toast covers the header's buttons, which must stay usable.
+      pointerEvents="none"
       style={tw`mx-4 max-w-content flex-row items-center gap-2 rounded-card bg-surfaceInverse px-4 py-3`}
     >
       <Icon name={ICON_BY_TYPE[type as ToastType]} size={22} color="onSurfaceInverse" />
@@ -40,5 +42,5 @@ const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToa
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <ToastMessage config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  return <ToastMessage config={TOAST_CONFIG} swipeable={false} topOffset={insets.top + 8} />;
 }

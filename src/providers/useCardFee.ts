@@ -5,7 +5,7 @@ import { Decimal } from '../domain/money/decimal';
 import { useFormatter } from './formatter';
 import { useStoreState } from './stores';
 
-export interface ActiveCardFee {
+interface ActiveCardFee {
   /** Multiplies an amount that was converted to another currency. */
   factor: Decimal;
   /** `2.5%` */

@@ -1,8 +1,10 @@
 import { useSetting } from './selectors';
 import { useServices } from './services';
+import { useOpenUrl } from './useOpenUrl';
 
 export function useOpenLegalPage(): (page: 'privacy' | 'terms') => void {
-  const { links, serverConnection } = useServices();
+  const { serverConnection } = useServices();
+  const openUrl = useOpenUrl();
   const language = useSetting('language');
-  return (page) => void links.openUrl(`${serverConnection.baseUrl}/${page}?language=${language}`);
+  return (page) => openUrl(`${serverConnection.baseUrl}/${page}?language=${language}`);
 }

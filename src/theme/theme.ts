@@ -1,7 +1,7 @@
 import { create, type TailwindFn } from 'twrnc';
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 export interface Theme {
   scheme: ColorScheme;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useTheme } from '../../providers/theme';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -30,6 +31,7 @@ export function Field({
   const highlight = error ? 'border-loss' : 'border-brand';
   // The padding offsets the border width, so that focusing moves nothing.
   const outline = error || isFocused ? `border-2 ${highlight}` : 'border border-border p-px';
+  useAnnouncement(error);
 
   return (
     <View style={[tw`gap-1.5`, containerStyle]}>

@@ -3,7 +3,7 @@ import type { IconName } from '../Icon';
 import { ListCard, ListRow } from '../ListRow';
 import { Sheet } from './Sheet';
 
-export interface MenuItem {
+interface MenuItem {
   icon: IconName;
   title: string;
   isDestructive?: boolean;

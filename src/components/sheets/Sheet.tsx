@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useId } from 'react';
 import { Keyboard } from 'react-native';
 import { useBackButton } from '../useBackButton';
 import { useRegisterSheet } from './SheetHost';
@@ -14,6 +14,8 @@ import { SheetSurface, type SheetProps } from './SheetSurface';
  */
 export function Sheet(props: SheetProps): ReactNode {
   const registerSheet = useRegisterSheet();
+  // The portal host sets no keys, so a sheet would inherit the state of the one it replaces.
+  const key = useId();
 
   useFocusEffect(
     useCallback(() => {
@@ -27,7 +29,7 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     useIsFocused() && (
       <Portal>
-        <SheetSurface {...props} />
+        <SheetSurface key={key} {...props} />
       </Portal>
     )
   );

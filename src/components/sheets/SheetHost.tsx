@@ -23,7 +23,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <SheetContext value={registerSheet}>
       <PortalProvider>
-        <View aria-hidden={openCount > 0} style={tw`flex-1`}>
+        {/* A collapsable view would be created by `aria-hidden`, which reattaches every screen. */}
+        <View aria-hidden={openCount > 0} collapsable={false} style={tw`flex-1`}>
           {children}
         </View>
       </PortalProvider>

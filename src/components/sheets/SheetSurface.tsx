@@ -1,15 +1,18 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, View, type ViewProps } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Animated, { Easing, FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../providers/theme';
 import { TRANSITION_DURATION_MS } from '../../theme/theme';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { SheetBackground, SheetHandle, SheetHeader, SheetScrollContent } from './SheetParts';
 
 const TOP_MARGIN = 40;
+/**
+ * Keeps a content sheet's position above 0. When the keyboard shrinks the container, the library
+ * ignores a move to position 0 and leaves the sheet behind the keyboard.
+ */
+const MIN_SHEET_POSITION = 1;
 const FULL_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
@@ -29,6 +32,8 @@ export function SheetSurface({
 }: SheetProps): ReactNode {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + TOP_MARGIN;
+  const [availableHeight, setAvailableHeight] = useState<number>();
   const header = <SheetHeader title={title} onClose={onClose} />;
 
   return (
@@ -51,7 +56,11 @@ export function SheetSurface({
         style={tw`absolute inset-0`}
       >
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={tw`flex-1`}>
-          <View pointerEvents="box-none" style={tw`w-full max-w-content flex-1 self-center`}>
+          <View
+            pointerEvents="box-none"
+            style={tw`w-full max-w-content flex-1 self-center`}
+            onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+          >
             <BottomSheet
               accessible={false}
               accessibilityRole={null}
@@ -62,7 +71,10 @@ export function SheetSurface({
               enablePanDownToClose
               enableDynamicSizing={size === 'content'}
               snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
-              topInset={insets.top + TOP_MARGIN}
+              topInset={topInset}
+              maxDynamicContentSize={
+                availableHeight && availableHeight - topInset - MIN_SHEET_POSITION
+              }
               onClose={onClose}
             >
               {size === 'full' ? (
@@ -71,12 +83,7 @@ export function SheetSurface({
                   {children}
                 </>
               ) : (
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                  {header}
-                  <View style={[tw`gap-3 px-4 pt-1`, { paddingBottom: insets.bottom + 16 }]}>
-                    {children}
-                  </View>
-                </BottomSheetScrollView>
+                <SheetScrollContent header={header}>{children}</SheetScrollContent>
               )}
             </BottomSheet>
           </View>
@@ -84,28 +91,4 @@ export function SheetSurface({
       </Animated.View>
     </>
   );
-}
-
-function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
-  const { t } = useTranslation();
-  const { tw } = useTheme();
-  return (
-    <View style={tw`flex-row items-center pb-1 pl-4 pr-1.5`}>
-      <Text role="heading" variant="title" style={tw`flex-1`}>
-        {title}
-      </Text>
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-    </View>
-  );
-}
-
-// The library's own background and handle announce fixed English labels.
-function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactNode {
-  const { tw } = useTheme();
-  return <View pointerEvents="none" style={[style, tw`rounded-t-sheet bg-background`]} />;
-}
-
-function SheetHandle(): ReactNode {
-  const { tw } = useTheme();
-  return <View style={tw`mb-1 mt-2 h-1 w-10 self-center rounded-full bg-border`} />;
 }
