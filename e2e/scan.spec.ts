@@ -14,7 +14,7 @@ test('a tap beside a price on a receipt selects it for the converter', async ({ 
   await page.mouse.click(x - 15, y + height / 2);
   await app.pressButton('Use in converter');
 
-  await expect(app.getControl('radio', '85 MXN')).toBeChecked();
+  await expect(app.getControl('radio', '85.00 MXN')).toBeChecked();
 });
 
 test.describe('in Mexico City', () => {

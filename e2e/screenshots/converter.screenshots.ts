@@ -1,6 +1,13 @@
+import { PREMIUM_CONTROLS } from '../../test/factories';
 import { test } from '../support/fixtures';
 
 const OFFLINE_TWO_DAYS = { networkMonitor: { isOnline: false }, clock: { offsetHours: 49 } };
+const FAILING_SERVER = { serverConnection: { mode: 'fail' }, networkMonitor: { isOnline: true } };
+const MANY_ROWS = {
+  input: { carriedValue: '', typedText: '1234567.89' },
+  rowCodes: ['MXN', 'IDR', 'DOGE', 'KWD', 'USD', 'EUR', 'JPY', 'GBP', 'ETH', 'BTC'],
+  sourceCode: 'MXN',
+};
 
 for (const layout of ['modern', 'classic']) {
   test(`${layout} layout`, async ({ app, t, captureScreen }) => {
@@ -20,8 +27,23 @@ for (const layout of ['modern', 'classic']) {
     await app.setControls(OFFLINE_TWO_DAYS);
     await app.enterForeground();
     await captureScreen(`${layout}-offline`);
+
+    await app.pressKeys('÷0');
+    await app.setControls(FAILING_SERVER);
+    await app.page.getByText(t('converter.rates.stale.failed')).waitFor();
+    await captureScreen(`${layout}-refresh-failed-division-by-zero`);
   });
 }
+
+test('many rows', async ({ app, captureScreen }) => {
+  await app.launchApp({ documents: { converter: MANY_ROWS } });
+  await app.waitForRates();
+  await captureScreen('rows-locked');
+
+  await app.restartApp({ controls: PREMIUM_CONTROLS });
+  await app.page.getByRole('radio', { name: /^\d.* IDR$/ }).waitFor();
+  await captureScreen('rows-premium');
+});
 
 test('currency picker', async ({ app, t, captureScreen }) => {
   await app.launchApp();

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { applyKey, createTypedInput, type KeypadKey } from '../domain/converter/amountInput';
+import { applyKey, type KeypadKey } from '../domain/converter/amountInput';
 import * as rows from '../domain/converter/converterRows';
 import type { Decimal } from '../domain/money/decimal';
 import type { RatesPerUsd } from '../domain/rates/rateSnapshot';
@@ -13,7 +13,6 @@ interface ConverterStoreState {
   converter: rows.ConverterState;
   /** Returns false if the expression has no room for `key`. */
   pressKey(key: KeypadKey): boolean;
-  /** Makes `code` the source, adding its row if necessary, and enters `amount`. */
   enterAmount(amount: Decimal, code: string): void;
   /** Carries the value at `ratesPerUsd`, which defaults to the snapshot's rates. */
   selectSource(code: string, ratesPerUsd?: RatesPerUsd): void;
@@ -51,11 +50,7 @@ export function createConverterStore(
       return key === 'clear' || get().converter.input !== input;
     },
     enterAmount: (amount, code) =>
-      updateConverter((state) => ({
-        ...rows.addRow(state, code),
-        sourceCode: code,
-        input: createTypedInput(amount),
-      })),
+      updateConverter((state) => rows.enterAmount(state, amount, code)),
     selectSource: (code, ratesPerUsd = getRates()) =>
       updateConverter((state) => rows.selectSource(state, code, ratesPerUsd)),
     addRow: (code) => updateConverter((state) => rows.addRow(state, code)),

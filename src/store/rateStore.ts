@@ -7,7 +7,7 @@ import type { StoreContext } from './StoreContext';
 import type { Stores } from './Stores';
 import { shareInFlight } from './shareInFlight';
 
-export type RefreshResult =
+type RefreshResult =
   { kind: 'refreshed' | 'offline' | 'failed' } | { kind: 'notDue'; nextRefreshTime: Date };
 
 interface RateState {

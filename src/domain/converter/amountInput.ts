@@ -6,7 +6,7 @@ type DigitKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '000
 export type KeypadKey = DigitKey | Operator | '.' | '(' | ')' | 'clear' | 'backspace';
 
 export interface AmountInput {
-  /** The unrounded value of the row that became the source, or empty. It displays rounded. */
+  /** An unrounded amount that was converted, pasted, scanned or spoken, or else empty. */
   carriedValue: string;
   /** What was typed after `carriedValue`. */
   typedText: string;
@@ -18,9 +18,8 @@ export function getExpression({ carriedValue, typedText }: AmountInput): string 
   return carriedValue + typedText;
 }
 
-/** Returns the input that typing `amount` would have produced. */
-export function createTypedInput(amount: Decimal): AmountInput {
-  return { carriedValue: '', typedText: amount.toFixed().replace('-', '−') };
+export function createCarriedInput(amount: Decimal): AmountInput {
+  return { carriedValue: amount.toFixed(), typedText: '' };
 }
 
 /** Applies one key press. Returns `input` itself if the result would exceed the length limit. */

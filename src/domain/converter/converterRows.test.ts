@@ -1,7 +1,9 @@
 import { createRatesPerUsd } from '../../../test/factories';
 import { Decimal } from '../money/decimal';
+import { applyKey, getExpression } from './amountInput';
 import {
   addRow,
+  enterAmount,
   getClassicPair,
   moveRow,
   removeRow,
@@ -24,6 +26,26 @@ it('returns to 100.00 USD through BTC and RUB', () => {
   );
 
   expect(new Decimal(state.input.carriedValue).toFixed(2)).toBe('100.00');
+});
+
+it('keeps the input when the new source has no rate', () => {
+  expect(selectSource(STATE, 'MXN', {})).toEqual({ ...STATE, sourceCode: 'MXN' });
+});
+
+it('adds the row of an entered amount as the source', () => {
+  expect(enterAmount(STATE, new Decimal('12.99'), 'EUR')).toMatchObject({
+    rowCodes: [...STATE.rowCodes, 'EUR'],
+    sourceCode: 'EUR',
+  });
+});
+
+it.each([
+  ['4', '4'],
+  ['×', '12.99×'],
+])('turns an entered 12.99 and the key %s into %s', (key, expectedExpression) => {
+  const { input } = enterAmount(STATE, new Decimal('12.99'), 'MXN');
+
+  expect(getExpression(applyKey(input, key))).toBe(expectedExpression);
 });
 
 it('adds no second row for the same asset', () => {

@@ -1,8 +1,9 @@
 import { canUseAsset, FREE_ASSET_CODES, type Tier } from '../entitlement/tier';
 import { evaluateExpression } from '../expression/evaluateExpression';
+import type { Decimal } from '../money/decimal';
 import { convertAmount } from '../rates/convertAmount';
 import type { RatesPerUsd } from '../rates/rateSnapshot';
-import { type AmountInput, EMPTY_INPUT, getExpression } from './amountInput';
+import { type AmountInput, createCarriedInput, getExpression } from './amountInput';
 
 export const MIN_ROW_COUNT = 2;
 
@@ -19,7 +20,7 @@ export const DEFAULT_CONVERTER_STATE: ConverterState = {
   sourceCode: 'USD',
 };
 
-/** Makes the row of `code` the source, carrying its unrounded value. */
+/** Makes the row of `code` the source, with its unrounded value. If it has none, the input stays. */
 export function selectSource(
   state: ConverterState,
   code: string,
@@ -31,12 +32,16 @@ export function selectSource(
     evaluation.kind === 'value'
       ? convertAmount(evaluation.value, state.sourceCode, code, ratesPerUsd)
       : null;
-  const input = value ? { carriedValue: value.toFixed(), typedText: '' } : EMPTY_INPUT;
-  return { ...state, sourceCode: code, input };
+  return { ...state, sourceCode: code, input: value ? createCarriedInput(value) : state.input };
 }
 
 export function addRow(state: ConverterState, code: string): ConverterState {
   return state.rowCodes.includes(code) ? state : { ...state, rowCodes: [...state.rowCodes, code] };
+}
+
+/** Makes `code` the source, adding its row if necessary, and enters `amount`. */
+export function enterAmount(state: ConverterState, amount: Decimal, code: string): ConverterState {
+  return { ...addRow(state, code), sourceCode: code, input: createCarriedInput(amount) };
 }
 
 /** Removes the row of `code`. If it was the source, the first remaining row takes over. */

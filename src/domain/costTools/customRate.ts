@@ -1,6 +1,5 @@
 import { calculateChange, type Change } from '../history/change';
-import { type Decimal, MAX_AMOUNT, ONE } from '../money/decimal';
-import { parseTypedAmount } from '../money/parseAmount';
+import { type Decimal, ONE } from '../money/decimal';
 import { convertAmount } from '../rates/convertAmount';
 import type { RatesPerUsd } from '../rates/rateSnapshot';
 import type { CurrencyPair } from './currencyPair';
@@ -23,12 +22,6 @@ export interface OfferComparison {
   /** From `marketAmount` to `offeredAmount`: negative for a loss. */
   difference: Change;
   isPlausible: boolean;
-}
-
-/** Returns null unless `text` is a number above zero and at most `MAX_AMOUNT`. */
-export function parseOfferNumber(text: string): Decimal | null {
-  const value = parseTypedAmount(text);
-  return value?.isGreaterThan(0) && value.isLessThanOrEqualTo(MAX_AMOUNT) ? value : null;
 }
 
 /** Returns null if the market has no rate for the pair. */

@@ -3,7 +3,7 @@ import { getAsset } from '../../../test/factories';
 import { Decimal } from './decimal';
 import { formatAmount, getDisplayDecimals } from './formatAmount';
 import { getLocaleNumberFormat, PLAIN_NUMBER_FORMAT } from './numberFormat';
-import { parsePastedAmount, parseTypedAmount } from './parseAmount';
+import { parsePastedAmount, parsePositiveAmount, parseTypedAmount } from './parseAmount';
 
 describe('parseTypedAmount', () => {
   it.each([
@@ -12,6 +12,16 @@ describe('parseTypedAmount', () => {
     ['1,125', '1.125'],
   ])('reads %s as %s', (text, expected) => {
     expect(parseTypedAmount(text).toFixed()).toBe(expected);
+  });
+});
+
+describe('parsePositiveAmount', () => {
+  it.each(['0.01', '1000000000000000'])('accepts %s', (text) => {
+    expect(parsePositiveAmount(text).toFixed()).toBe(text);
+  });
+
+  it.each(['', '0', '-5', 'ten', '1.2.3', '1000000000000001'])('rejects %j', (text) => {
+    expect(parsePositiveAmount(text)).toBeNull();
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Decimal } from './decimal';
+import { type Decimal, MAX_AMOUNT } from './decimal';
 import type { NumberFormat } from './numberFormat';
 import { parseNumber } from './separators';
 
@@ -10,6 +10,12 @@ const LEADING_MINUS_PATTERN = /^\s*[-−]/;
 /** Parses the text of a number field, where a lone separator is always the decimal one. */
 export function parseTypedAmount(text: string): Decimal | null {
   return parseNumber(text, { ambiguousSeparator: 'decimal' });
+}
+
+/** Parses like `parseTypedAmount`. Returns null unless the amount is in (0, `MAX_AMOUNT`]. */
+export function parsePositiveAmount(text: string): Decimal | null {
+  const amount = parseTypedAmount(text);
+  return amount?.isGreaterThan(0) && amount.isLessThanOrEqualTo(MAX_AMOUNT) ? amount : null;
 }
 
 /**

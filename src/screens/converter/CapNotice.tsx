@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { MAX_AMOUNT } from '../../domain/money/decimal';
-import { useFormatter } from '../../providers/formatter';
 
+/** Names `MAX_AMOUNT` in words, because its sixteen digits are illegible without grouping. */
 export function CapNotice(): ReactNode {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
-  return <Banner message={t('converter.capped', { amount: formatQuantity(MAX_AMOUNT) })} />;
+  return <Banner isAnnounced message={t('converter.capped')} />;
 }

@@ -8,19 +8,19 @@ import { useIsWideLayout, useTheme } from '../../providers/theme';
 import { ConverterRatesProvider } from '../costTools/ConverterRatesProvider';
 import { PairPanels, SIDE_COLUMN_WIDTH } from '../costTools/PairPanels';
 import { PairTrend } from '../costTools/PairTrend';
+import { PastDateBanner } from '../costTools/PastDateBanner';
 import { BottomKeypad } from './BottomKeypad';
 import { ClassicFields } from './ClassicFields';
 import { ConverterHeader } from './ConverterHeader';
 import { Keypad } from './Keypad';
 import { RateBar } from './RateBar';
-import { RatesBanner } from './RatesBanner';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useSizeClass } from './useSizeClass';
 import { useSourcePair } from './useSourcePair';
 
 export function ClassicConverter(): ReactNode {
   const { tw } = useTheme();
   const isWide = useIsWideLayout();
-  const isShort = useIsShortWindow();
+  const isShort = useSizeClass() === 'short';
   const { moveRow } = useStoreActions('converter');
   const rowCodes = useStoreState('converter', (state) => state.converter.rowCodes);
   const sourceCode = useStoreState('converter', (state) => state.converter.sourceCode);
@@ -47,7 +47,7 @@ export function ClassicConverter(): ReactNode {
           contentContainerStyle={tw`max-w-full pb-0 ${spacing}`}
           refreshControl={<RateRefreshControl />}
         >
-          <RatesBanner assetCodes={pair} />
+          <PastDateBanner />
           <ClassicFields pair={pair} />
           {sourcePair && !hasPanels && <PairTrend pair={sourcePair} />}
         </ScrollContent>

@@ -5,11 +5,11 @@ import { CurrencyCard } from '../../components/CurrencyCard';
 import { IconButton } from '../../components/IconButton';
 import { AssetPickerSheet } from '../../components/assetPicker/AssetPickerSheet';
 import { useStoreActions } from '../../providers/stores';
-import { useIsWideLayout, useTheme } from '../../providers/theme';
+import { useTheme } from '../../providers/theme';
 import { AmountCell, type CellColors } from './AmountCell';
 import { CapNotice } from './CapNotice';
 import { useConversion } from './useConversion';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useSizeClass } from './useSizeClass';
 
 const CELL_COLORS: CellColors = { amount: 'text', expression: 'accent', menuIcon: 'textSecondary' };
 
@@ -23,43 +23,41 @@ const FIELD_SIZES = {
 export function ClassicFields({ pair }: { pair: [string, string] }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const isWide = useIsWideLayout();
-  const isShort = useIsShortWindow();
-  const fullSize = isWide ? FIELD_SIZES.wide : FIELD_SIZES.phone;
-  const { variant, minHeight } = isShort ? FIELD_SIZES.short : fullSize;
+  const { variant, minHeight } = FIELD_SIZES[useSizeClass()];
   const { replaceRow } = useStoreActions('converter');
   const { rows, isCapped } = useConversion(pair);
   const [editedCode, setEditedCode] = useState<string | null>(null);
 
+  const [firstField, secondField] = rows.map((row) => (
+    <View key={row.code} style={tw`grow flex-row gap-2.5`}>
+      <CurrencyCard code={row.code} onPress={() => setEditedCode(row.code)} />
+      <AmountCell
+        row={row}
+        variant={variant}
+        colors={CELL_COLORS}
+        style={tw.style(
+          'bg-card',
+          { minHeight },
+          row.state === 'source' ? 'border-2 border-brand' : 'border border-border p-px',
+        )}
+      />
+    </View>
+  ));
+
   return (
     <>
       {isCapped && <CapNotice />}
-      <View style={tw`grow gap-2.5`}>
-        {rows.map((row) => (
-          <View key={row.code} style={tw`grow flex-row gap-2.5`}>
-            <CurrencyCard code={row.code} onPress={() => setEditedCode(row.code)} />
-            <AmountCell
-              row={row}
-              variant={variant}
-              colors={CELL_COLORS}
-              style={tw.style(
-                'bg-card',
-                { minHeight },
-                row.state === 'source' ? 'border-2 border-brand' : 'border border-border p-px',
-              )}
-            />
-          </View>
-        ))}
-        <IconButton
-          icon="swap-vertical"
-          iconSize={22}
-          color="onSurfaceInverse"
-          background="surfaceInverse"
-          label={t('converter.swap')}
-          style={tw`absolute left-28 top-1/2 -mt-[25px] size-12.5 border-[3px] border-background`}
-          onPress={() => replaceRow(...pair)}
-        />
-      </View>
+      {firstField}
+      <IconButton
+        icon="swap-vertical"
+        iconSize={22}
+        color="onSurfaceInverse"
+        background="surfaceInverse"
+        label={t('converter.swap')}
+        style={tw`z-10 -my-7 ml-28 size-12.5 border-[3px] border-background`}
+        onPress={() => replaceRow(...pair)}
+      />
+      {secondField}
       {editedCode !== null && (
         <AssetPickerSheet
           selectedCodes={[editedCode]}

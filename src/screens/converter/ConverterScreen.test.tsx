@@ -49,7 +49,7 @@ describe('typing', () => {
 
     await pressKeys(['2', '000', '000', '000', '000', '000']);
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Capped at 1000000000000000');
+    expect(screen.getByRole('alert')).toHaveTextContent('Capped at one quadrillion');
   });
 
   it('plays a haptic tick for each key', async () => {

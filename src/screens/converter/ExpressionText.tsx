@@ -8,15 +8,17 @@ import type { ColorName } from '../../theme/colors';
 export function ExpressionText({ text, color }: { text: string; color: ColorName }): ReactNode {
   const { tw } = useTheme();
   const scrollView = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={tw`max-w-full grow-0`}
-      onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+      onLayout={scrollToEnd}
+      onContentSizeChange={scrollToEnd}
     >
-      <Text variant="detail" color={color} numberOfLines={1}>
+      <Text variant="detail" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {text}
       </Text>
     </ScrollView>

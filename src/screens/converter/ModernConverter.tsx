@@ -8,21 +8,21 @@ import { useStoreActions, useStoreState } from '../../providers/stores';
 import { useIsWideLayout, useTheme } from '../../providers/theme';
 import { ConverterRatesProvider } from '../costTools/ConverterRatesProvider';
 import { PairPanels, SIDE_COLUMN_WIDTH } from '../costTools/PairPanels';
+import { PastDateBanner } from '../costTools/PastDateBanner';
 import { BottomKeypad } from './BottomKeypad';
 import { ConverterHeader } from './ConverterHeader';
 import { Keypad } from './Keypad';
 import { ModernRows } from './ModernRows';
 import { RateBar } from './RateBar';
-import { RatesBanner } from './RatesBanner';
-import { useIsShortWindow } from './useIsShortWindow';
 import { useRowScrolling } from './useRowScrolling';
+import { useSizeClass } from './useSizeClass';
 import { useSourcePair } from './useSourcePair';
 
 export function ModernConverter(): ReactNode {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
   const isWide = useIsWideLayout();
-  const isShort = useIsShortWindow();
+  const isShort = useSizeClass() === 'short';
   const { addRow } = useStoreActions('converter');
   const rowCodes = useStoreState('converter', (state) => state.converter.rowCodes);
   const sourcePair = useSourcePair(rowCodes);
@@ -45,10 +45,10 @@ export function ModernConverter(): ReactNode {
           <View style={tw`flex-1 gap-1`}>
             <ScrollView
               {...scrollViewProps}
-              contentContainerStyle={tw`grow gap-2 px-4`}
+              contentContainerStyle={tw`grow px-4 ${isShort ? 'gap-1.5' : 'gap-2'}`}
               refreshControl={<RateRefreshControl tintColor={colors.onBrand} />}
             >
-              <RatesBanner assetCodes={rowCodes} />
+              <PastDateBanner />
               <ModernRows rowCodes={rowCodes} onSourceLayout={revealRow} />
             </ScrollView>
             <RateBar assetCodes={rowCodes} />

@@ -1,13 +1,30 @@
 import type { ReactNode } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
-import { useIsWideLayout, useTheme } from '../../providers/theme';
+import { useTheme } from '../../providers/theme';
 import { AmountCell, type CellColors } from './AmountCell';
 import { CapNotice } from './CapNotice';
 import { RowCurrencyButton } from './RowCurrencyButton';
 import { useConversion } from './useConversion';
+import { useSizeClass } from './useSizeClass';
 
-const MAX_ROW_HEIGHT = 80;
-const MAX_WIDE_ROW_HEIGHT = 140;
+/** A source's `minHeight` has room for an expression, so that typing one does not resize the row. */
+const ROW_SIZES = {
+  short: {
+    source: { variant: 'title', minHeight: 54 },
+    target: { variant: 'title', minHeight: 44 },
+    maxHeight: 80,
+  },
+  phone: {
+    source: { variant: 'heading', minHeight: 64 },
+    target: { variant: 'title', minHeight: 54 },
+    maxHeight: 80,
+  },
+  wide: {
+    source: { variant: 'heading', minHeight: 64 },
+    target: { variant: 'heading', minHeight: 54 },
+    maxHeight: 140,
+  },
+} as const;
 const SOURCE_COLORS: CellColors = {
   amount: 'onDark',
   expression: 'onDarkAccent',
@@ -28,14 +45,15 @@ interface ModernRowsProps {
 export function ModernRows({ rowCodes, onSourceLayout }: ModernRowsProps): ReactNode {
   const { tw } = useTheme();
   const fontScale = Math.max(useWindowDimensions().fontScale, 1);
-  const isWide = useIsWideLayout();
-  const maxHeight = (isWide ? MAX_WIDE_ROW_HEIGHT : MAX_ROW_HEIGHT) * fontScale;
+  const sizes = ROW_SIZES[useSizeClass()];
+  const maxHeight = sizes.maxHeight * fontScale;
   const { rows, isCapped } = useConversion(rowCodes);
   return (
     <>
       {isCapped && <CapNotice />}
       {rows.map((row) => {
         const isSource = row.state === 'source';
+        const { variant, minHeight } = isSource ? sizes.source : sizes.target;
         return (
           <View
             key={row.code}
@@ -45,9 +63,9 @@ export function ModernRows({ rowCodes, onSourceLayout }: ModernRowsProps): React
             <RowCurrencyButton code={row.code} />
             <AmountCell
               row={row}
-              variant={isSource || isWide ? 'heading' : 'title'}
+              variant={variant}
               colors={isSource ? SOURCE_COLORS : TARGET_COLORS}
-              style={isSource ? tw`min-h-16 bg-darkCell` : tw`min-h-13.5 bg-cell`}
+              style={[isSource ? tw`bg-darkCell` : tw`bg-cell`, { minHeight }]}
             />
           </View>
         );

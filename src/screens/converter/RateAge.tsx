@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -7,25 +8,52 @@ import { useManualRefresh } from '../../components/useManualRefresh';
 import { useRateStatus } from '../../components/useRateStatus';
 import { useTheme } from '../../providers/theme';
 
-/** Refreshes the rates, and shows their age unless `StaleRatesBanner` does. */
+const ICON_BY_STALE_CAUSE = {
+  offline: 'cloud-offline-outline',
+  failed: 'refresh',
+  outdated: 'time-outline',
+} as const;
+
+/**
+ * The age of the rates; a tap refreshes them. It is also the converter's stale banner, so being
+ * offline takes no height from the amounts.
+ */
 export function RateAge({ assetCodes }: { assetCodes: readonly string[] }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { requestRefresh } = useManualRefresh();
+  const { isRefreshing, requestRefresh } = useManualRefresh();
   const status = useRateStatus(assetCodes);
-  const isStale = Boolean(status?.staleCause);
-  const ageText = status?.ageText ?? t('converter.rates.loading');
+  const staleCause = status?.staleCause;
 
   return (
     <Touchable
       accessibilityHint={t('converter.rates.refreshHint')}
-      style={tw`shrink flex-row items-center gap-1.5`}
+      style={tw`flex-1 justify-center`}
       onPress={requestRefresh}
     >
-      <Icon name={isStale ? 'refresh' : 'time-outline'} size={16} color="onBrand" />
-      <Text variant="label" color="onBrand" style={tw`shrink`}>
-        {isStale ? t('costTools.updateRates') : ageText}
-      </Text>
+      {staleCause && !isRefreshing ? (
+        <View
+          style={tw`flex-row items-center gap-2 rounded-field bg-accentBackground px-2.5 py-0.5`}
+        >
+          <Icon name={ICON_BY_STALE_CAUSE[staleCause]} size={18} color="accent" />
+          <Text
+            role="alert"
+            variant="captionStrong"
+            color="accent"
+            maxFontSizeMultiplier={1.4}
+            style={tw`flex-1`}
+          >
+            {`${t(`converter.rates.stale.${staleCause}`)}\n${status.ageText}`}
+          </Text>
+        </View>
+      ) : (
+        <View style={tw`flex-row items-center gap-1.5`}>
+          <Icon name="time-outline" size={16} color="onBrand" />
+          <Text variant="label" color="onBrand" maxFontSizeMultiplier={1.4} style={tw`flex-1`}>
+            {status && !isRefreshing ? status.ageText : t('converter.rates.loading')}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }

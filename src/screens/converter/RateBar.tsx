@@ -11,13 +11,7 @@ export function RateBar({ assetCodes }: { assetCodes: readonly string[] }): Reac
   const { past } = useConverterRates();
   return (
     <View style={tw`flex-row items-center justify-between gap-2 px-4 pb-1`}>
-      {past ? (
-        <PastDateChip date={past.date} />
-      ) : (
-        <View style={tw`flex-1 flex-row`}>
-          <RateAge assetCodes={assetCodes} />
-        </View>
-      )}
+      {past ? <PastDateChip date={past.date} /> : <RateAge assetCodes={assetCodes} />}
       <CardFeeChip />
     </View>
   );

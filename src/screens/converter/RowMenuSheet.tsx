@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { MIN_ROW_COUNT } from '../../domain/converter/converterRows';
+import { UNAVAILABLE_TEXT } from '../../domain/money/formatAmount';
 import { useFormatter } from '../../providers/formatter';
 import { useSetting } from '../../providers/selectors';
 import { useStoreActions, useStoreState } from '../../providers/stores';
@@ -18,7 +19,8 @@ export function RowMenuSheet({ row, onClose }: { row: ConverterRow; onClose(): v
   const { moveRow, removeRow } = useStoreActions('converter');
   const rowCodes = useStoreState('converter', (state) => state.converter.rowCodes);
   const isList = useSetting('layout') === 'modern';
-  const hasAmount = row.state === 'source' || row.state === 'target';
+  const isEditable = row.state === 'source' || row.state === 'target';
+  const hasAmount = isEditable && row.amountText !== UNAVAILABLE_TEXT;
   const index = rowCodes.indexOf(row.code);
   const { rates } = useConverterRates();
   const openCostTool = useOpenCostTool();
@@ -40,7 +42,7 @@ export function RowMenuSheet({ row, onClose }: { row: ConverterRow; onClose(): v
           onPress: () => openCostTool({ kind: 'customRate', pair }),
         },
         hasAmount && { icon: 'copy-outline', title: t('converter.row.copy'), onPress: copyAmount },
-        hasAmount && {
+        isEditable && {
           icon: 'clipboard-outline',
           title: t('converter.row.paste'),
           onPress: pasteAmount,

@@ -48,10 +48,12 @@ function CardFeeForm({ onDone }: { onDone(): void }): ReactNode {
         {t('costTools.fee.message')}
       </Text>
       <NumberField
+        autoFocus={cardFee === null}
         label={t('costTools.fee.fieldLabel')}
         value={text}
         suffix={<Text color="textSecondary">%</Text>}
         error={isSubmitted && !percentage ? t('costTools.fee.invalid', limits) : undefined}
+        enterKeyHint="done"
         onChangeText={setText}
         onSubmitEditing={submitFee}
       />

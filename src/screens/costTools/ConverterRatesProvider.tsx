@@ -7,7 +7,7 @@ import { useRatesPerUsd, useTier } from '../../providers/selectors';
 import { useStoreState } from '../../providers/stores';
 import { type CloseQuery, useCloses } from '../../providers/useCloses';
 
-export interface PastDateState extends Omit<CloseQuery, 'market'>, Omit<PastRates, 'rates'> {
+interface PastDateState extends Omit<CloseQuery, 'market'>, Omit<PastRates, 'rates'> {
   date: CalendarDate;
   assetCodes: readonly string[];
 }

@@ -6,9 +6,8 @@ import { NumberField } from '../../components/forms/NumberField';
 import type { TextFieldProps } from '../../components/forms/TextField';
 import { Sheet } from '../../components/sheets/Sheet';
 import type { CurrencyPair } from '../../domain/costTools/currencyPair';
-import { parseOfferNumber } from '../../domain/costTools/customRate';
 import { MAX_AMOUNT } from '../../domain/money/decimal';
-import { parseTypedAmount } from '../../domain/money/parseAmount';
+import { parsePositiveAmount, parseTypedAmount } from '../../domain/money/parseAmount';
 import { useFormatter } from '../../providers/formatter';
 import { useTheme } from '../../providers/theme';
 import { OfferResult } from './OfferResult';
@@ -83,7 +82,7 @@ function OfferField({ code, invertLabel, onInvert, ...props }: OfferFieldProps):
 
   function getError(text: string): string | undefined {
     const isIncomplete = text === '' || (isEditing && ZERO_PREFIX_PATTERN.test(text));
-    if (isIncomplete || parseOfferNumber(text)) return undefined;
+    if (isIncomplete || parsePositiveAmount(text)) return undefined;
     const isTooLarge = parseTypedAmount(text)?.isGreaterThan(MAX_AMOUNT);
     return t(isTooLarge ? 'costTools.offer.tooLarge' : 'costTools.offer.invalid');
   }
@@ -92,6 +91,7 @@ function OfferField({ code, invertLabel, onInvert, ...props }: OfferFieldProps):
     <NumberField
       {...props}
       error={getError(props.value)}
+      enterKeyHint="done"
       onFocus={() => setIsEditing(true)}
       onBlur={() => setIsEditing(false)}
       suffix={

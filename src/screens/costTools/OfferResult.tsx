@@ -46,7 +46,9 @@ export function OfferResult({ comparison, code }: OfferResultProps): ReactNode {
           {formatFigure(difference?.amount)}
         </ResultRow>
       </Card>
-      {comparison?.isPlausible === false && <Banner message={t('costTools.offer.implausible')} />}
+      {comparison?.isPlausible === false && (
+        <Banner isAnnounced message={t('costTools.offer.implausible')} />
+      )}
     </>
   );
 }

@@ -31,6 +31,12 @@ export function PairTrend({ pair, isCard = false }: PairTrendProps): ReactNode {
   const orientedPair = orientPair(pair, useRatesPerUsd());
   const rateText = useRateText(orientedPair);
   const { series, status } = usePairSeries(...orientedPair, '1W');
+  const isUnavailable = series === null && status !== 'loading';
+  const statusText = (
+    <Text variant="detail" color="textSecondary">
+      {t(`costTools.pair.trend.${status}`)}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -44,26 +50,26 @@ export function PairTrend({ pair, isCard = false }: PairTrendProps): ReactNode {
       <View style={tw.style('flex-row items-center', { 'flex-1': !isCard })}>
         <View style={tw`flex-1`}>
           <AmountText variant={isCard ? 'title' : 'bodyStrong'}>{rateText}</AmountText>
-          {series ? (
-            <ChangeText change={series.change} suffix={t('costTools.pair.thisWeek')} />
-          ) : (
-            <Text variant="detail" color="textSecondary">
-              {t(`costTools.pair.trend.${status}`)}
-            </Text>
-          )}
+          {series && <ChangeText change={series.change} suffix={t('costTools.pair.thisWeek')} />}
+          {!series && !isCard && statusText}
         </View>
         {isCard && <Icon name="chevron-forward" size={20} color="textSecondary" />}
       </View>
-      {series || status === 'loading' ? (
+      {isUnavailable ? (
+        <View style={tw.style('items-center justify-center gap-2', { grow: isCard })}>
+          <Icon
+            name={status === 'offline' ? 'cloud-offline-outline' : 'analytics-outline'}
+            size={isCard ? 48 : 24}
+            color="controlOutline"
+          />
+          {isCard && statusText}
+        </View>
+      ) : (
         <Sparkline
           isLoading
           points={series?.points ?? []}
           style={isCard ? tw`min-h-16 grow` : tw`h-11 w-28`}
         />
-      ) : (
-        <View style={tw.style('items-center justify-center', { grow: isCard })}>
-          <Icon name="analytics-outline" size={isCard ? 48 : 24} color="controlOutline" />
-        </View>
       )}
     </Touchable>
   );

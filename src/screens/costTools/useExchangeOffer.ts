@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { getExpression } from '../../domain/converter/amountInput';
 import { type CurrencyPair, invertPair, orientPair } from '../../domain/costTools/currencyPair';
-import {
-  compareOffer,
-  type OfferComparison,
-  parseOfferNumber,
-} from '../../domain/costTools/customRate';
+import { compareOffer, type OfferComparison } from '../../domain/costTools/customRate';
 import { evaluateExpression } from '../../domain/expression/evaluateExpression';
 import type { Decimal } from '../../domain/money/decimal';
 import { formatFieldText } from '../../domain/money/fieldText';
 import { getDisplayDecimals } from '../../domain/money/formatAmount';
+import { parsePositiveAmount } from '../../domain/money/parseAmount';
 import { getPairRate } from '../../domain/rates/convertAmount';
 import { useFormatter } from '../../providers/formatter';
 import { useAssetLookup, useRatesPerUsd } from '../../providers/selectors';
@@ -37,8 +34,8 @@ export function useExchangeOffer(initialPair: CurrencyPair): ExchangeOfferForm {
   const [rateText, setRateText] = useState('');
   const [exchangePair, setExchangePair] = useState(initialPair);
   const [ratePair, setRatePair] = useState(() => orientPair(initialPair, ratesPerUsd));
-  const amount = parseOfferNumber(amountText);
-  const rate = parseOfferNumber(rateText);
+  const amount = parsePositiveAmount(amountText);
+  const rate = parsePositiveAmount(rateText);
 
   return {
     amountText,

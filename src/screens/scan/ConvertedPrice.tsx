@@ -30,12 +30,19 @@ export function ConvertedPrice(conversion: Conversion): ReactNode {
   const { sourceCode, targetCode } = conversion;
 
   if (!canUseAsset(tier, sourceCode)) {
-    return <Banner icon="lock-closed" message={t('scan.result.locked', { code: sourceCode })} />;
+    return (
+      <Banner
+        isAnnounced
+        icon="lock-closed"
+        message={t('scan.result.locked', { code: sourceCode })}
+      />
+    );
   }
   if (snapshot === null && isOnline && !hasRefreshFailed) return <Skeleton style={tw`h-12 w-48`} />;
   if (snapshot === null) {
     return (
       <Banner
+        isAnnounced
         icon="cloud-download-outline"
         message={t('converter.rates.needed.title')}
         action={{ title: t('scan.result.getRates'), onPress: requestRefresh }}
@@ -43,7 +50,12 @@ export function ConvertedPrice(conversion: Conversion): ReactNode {
     );
   }
   if (getPairRate(sourceCode, targetCode, snapshot.ratesPerUsd) === null) {
-    return <Banner message={t('scan.result.noRate', { source: sourceCode, target: targetCode })} />;
+    return (
+      <Banner
+        isAnnounced
+        message={t('scan.result.noRate', { source: sourceCode, target: targetCode })}
+      />
+    );
   }
   return <ConvertedAmount {...conversion} />;
 }

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useTheme } from '../../providers/theme';
 
 /** A skeleton in the shape of the result. */
 export function RecognitionProgress(): ReactNode {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
+  useAnnouncement(t('scan.recognizing'));
   return (
     <>
       <View style={tw`flex-row gap-2.5`}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { canUseAsset } from '../../domain/entitlement/tier';
 import { useAppNavigation } from '../../providers/navigation';
-import { useTier } from '../../providers/selectors';
+import { useSetting, useTier } from '../../providers/selectors';
 import { useStoreActions } from '../../providers/stores';
 import { useTheme } from '../../providers/theme';
 import { useOpenPaywall } from '../../providers/useOpenPaywall';
@@ -14,15 +14,21 @@ export function ResultActions({ amount, sourceCode, targetCode }: Conversion): R
   const { t } = useTranslation();
   const { tw } = useTheme();
   const tier = useTier();
+  const layout = useSetting('layout');
   const navigation = useAppNavigation();
   const openPaywall = useOpenPaywall();
   const { resetScan } = useStoreActions('scan');
-  const { addRow, enterAmount } = useStoreActions('converter');
+  const { addRow, enterAmount, moveRow } = useStoreActions('converter');
 
   function openInConverter(): void {
     if (amount === null) return;
     enterAmount(amount, sourceCode);
     addRow(targetCode);
+    if (layout === 'classic') {
+      // The classic layout shows only the first two rows.
+      moveRow(sourceCode, 0);
+      moveRow(targetCode, 1);
+    }
     navigation.navigate('Tabs', { screen: 'Converter' });
     resetScan();
   }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeArea } from '../../components/SafeArea';
 import { Text } from '../../components/Text';
 import { TIER_LIMITS } from '../../domain/entitlement/tier';
 import { useTheme } from '../../providers/theme';
@@ -13,12 +13,16 @@ export function ScanHeader({ action }: { action?: ReactNode }): ReactNode {
   const { tw } = useTheme();
   const remaining = useRemainingScanCount();
   return (
-    <SafeAreaView edges={['top']}>
+    <SafeArea edges={['top']}>
       <View style={tw`min-h-16 flex-row items-center gap-3 px-4 py-2`}>
         <View style={tw`flex-1 items-start`}>
           {remaining !== null && (
             <View style={tw`rounded-sheet bg-darkCard px-3.5 py-2`}>
-              <Text variant="label" color={remaining === 0 ? 'onDarkAccent' : 'onDark'}>
+              <Text
+                variant="label"
+                color={remaining === 0 ? 'onDarkAccent' : 'onDark'}
+                maxFontSizeMultiplier={1.4}
+              >
                 {t('scan.remaining', { remaining, limit: TIER_LIMITS.free.dailyScanLimit })}
               </Text>
             </View>
@@ -26,6 +30,6 @@ export function ScanHeader({ action }: { action?: ReactNode }): ReactNode {
         </View>
         {action}
       </View>
-    </SafeAreaView>
+    </SafeArea>
   );
 }

@@ -82,7 +82,15 @@ it("makes the price the converter's source", async () => {
 
   await pressButton('Use in converter');
 
-  expect(screen.getByRole('radio', { name: '249.9 RUB' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '249.90 RUB' })).toBeChecked();
+});
+
+it('opens the classic converter on the scanned pair', async () => {
+  await scanSample('russianTag', { settings: { layout: 'classic', displayCurrency: 'MXN' } });
+
+  await pressButton('Use in converter');
+
+  expect(screen.getByRole('radio', { name: '47.38 MXN' })).toBeOnTheScreen();
 });
 
 it('converts a locked currency only after a purchase', async () => {

@@ -76,6 +76,7 @@ export function StillImageLayout({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            style={tw`grow-0`}
             contentContainerStyle={tw`gap-3 p-4`}
           >
             {children}

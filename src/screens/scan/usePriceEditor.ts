@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Decimal } from '../../domain/money/decimal';
-import { formatPriceField, parsePriceField } from '../../domain/scan/priceField';
+import { parsePositiveAmount } from '../../domain/money/parseAmount';
+import { formatPriceField } from '../../domain/scan/priceField';
 import type { ScanResult } from '../../domain/scan/scanResult';
 import { useFormatter } from '../../providers/formatter';
 import { useStoreActions, useStores } from '../../providers/stores';
@@ -29,7 +30,7 @@ export function usePriceEditor(candidate: ScanResult): PriceEditor {
     edit?.candidate === candidate ? edit.text : formatPriceField(candidate.amount, numberFormat);
   return {
     amountText,
-    amount: parsePriceField(amountText),
+    amount: parsePositiveAmount(amountText),
     currencyCode: correctionByCode[detectedCode] ?? detectedCode,
     setAmountText: (text) => setEdit({ candidate, text }),
     correctCurrency(code) {

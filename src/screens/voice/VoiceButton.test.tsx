@@ -24,7 +24,7 @@ it('opens the Paywall on the Free tier, and listens after the purchase', async (
 it('makes a spoken currency the source', async () => {
   await speakIntoSheet({ transcript: 'two hundred euros' });
 
-  expect(screen.getByRole('radio', { name: '200 EUR' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '200.00 EUR' })).toBeChecked();
 });
 
 it('shows the live transcript, and enters its amount on Done', async () => {
@@ -44,7 +44,7 @@ it('listens again after speech without an amount', async () => {
   await pressButton('Try again');
   await advanceTime(UTTERANCE_DURATION_MS);
 
-  expect(screen.getByRole('radio', { name: '40 USD' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '40.00 USD' })).toBeChecked();
 });
 
 it('links to the system settings when the permission is denied', async () => {
