@@ -48,6 +48,7 @@ test('past date', async ({ app, captureScreen }) => {
   await captureScreen('past-offline');
 
   await app.setControls(FAILING_CONTROLS);
+  await app.getControl('button', app.t('common.retry')).waitFor();
   await captureScreen('past-failed');
 
   await app.setControls({ serverConnection: { mode: 'real' } });
@@ -68,6 +69,7 @@ test('classic layout', async ({ app, captureScreen }) => {
   });
   await app.waitForRates();
   await app.pressKeys('1250');
+  await app.page.getByText(app.t('costTools.pair.trend.loading')).waitFor({ state: 'hidden' });
   await captureScreen('classic-fee');
 
   await pickPastYear(app, LAST_YEAR);

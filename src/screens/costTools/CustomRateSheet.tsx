@@ -50,7 +50,7 @@ function CustomRateForm({ pair }: { pair: CurrencyPair }): ReactNode {
       <OfferField
         autoFocus
         label={t('costTools.offer.rate')}
-        prefix={<Text color="textSecondary">{`1 ${baseCode} =`}</Text>}
+        prefix={<FieldUnit>{`1 ${baseCode} =`}</FieldUnit>}
         value={form.rateText}
         code={quoteCode}
         hint={
@@ -96,7 +96,7 @@ function OfferField({ code, invertLabel, onInvert, ...props }: OfferFieldProps):
       onBlur={() => setIsEditing(false)}
       suffix={
         <>
-          <Text color="textSecondary">{code}</Text>
+          <FieldUnit>{code}</FieldUnit>
           <IconButton
             icon="swap-horizontal"
             iconSize={20}
@@ -108,5 +108,14 @@ function OfferField({ code, invertLabel, onInvert, ...props }: OfferFieldProps):
         </>
       }
     />
+  );
+}
+
+/** Scales less than the number, so that large text leaves the number its width. */
+function FieldUnit({ children }: { children: string }): ReactNode {
+  return (
+    <Text color="textSecondary" maxFontSizeMultiplier={1.2}>
+      {children}
+    </Text>
   );
 }

@@ -11,6 +11,7 @@ import { getPairRate } from '../../domain/rates/convertAmount';
 import { useFormatter } from '../../providers/formatter';
 import { useRatesPerUsd } from '../../providers/selectors';
 import { useTheme } from '../../providers/theme';
+import { useIsLargeText } from '../../providers/useIsLargeText';
 
 interface DirectionControlProps {
   /** The direction that is listed first. */
@@ -25,9 +26,14 @@ export function DirectionControl({ pair, value, onChange }: DirectionControlProp
   const { tw } = useTheme();
   const { formatRate } = useFormatter();
   const ratesPerUsd = useRatesPerUsd();
+  const isRow = !useIsLargeText();
 
   return (
-    <View role="radiogroup" aria-label={t('costTools.pair.direction')} style={tw`flex-row gap-2`}>
+    <View
+      role="radiogroup"
+      aria-label={t('costTools.pair.direction')}
+      style={tw.style('gap-2', { 'flex-row': isRow })}
+    >
       {[pair, invertPair(pair)].map(([baseCode, quoteCode]) => {
         const rate = getPairRate(baseCode, quoteCode, ratesPerUsd);
         const baseText = `1 ${baseCode} =`;
@@ -40,7 +46,8 @@ export function DirectionControl({ pair, value, onChange }: DirectionControlProp
             aria-checked={isSelected}
             aria-label={`${baseText} ${quoteText}`}
             style={tw.style(
-              'flex-1 gap-1 rounded-card border-2 px-3 py-2.5',
+              'gap-1 rounded-card border-2 px-3 py-2.5',
+              { 'flex-1': isRow },
               isSelected
                 ? 'border-brand bg-accentBackground'
                 : 'border-surfaceMuted bg-surfaceMuted',

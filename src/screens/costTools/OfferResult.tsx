@@ -10,6 +10,7 @@ import type { Decimal } from '../../domain/money/decimal';
 import { UNAVAILABLE_TEXT } from '../../domain/money/formatAmount';
 import { useFormatter } from '../../providers/formatter';
 import { useTheme } from '../../providers/theme';
+import { useIsLargeText } from '../../providers/useIsLargeText';
 
 interface OfferResultProps {
   comparison: OfferComparison | null;
@@ -65,12 +66,17 @@ interface ResultRowProps extends Pick<TextProps, 'variant' | 'color'> {
 
 function ResultRow({ label, ...amountProps }: ResultRowProps): ReactNode {
   const { tw } = useTheme();
+  const isRow = !useIsLargeText();
   return (
-    <View accessible style={tw`flex-row items-center gap-3`}>
-      <Text variant="label" color={amountProps.color ?? 'textSecondary'} style={tw`max-w-3/5`}>
+    <View accessible style={isRow && tw`flex-row items-center gap-3`}>
+      <Text
+        variant="label"
+        color={amountProps.color ?? 'textSecondary'}
+        style={isRow && tw`max-w-3/5`}
+      >
         {label}
       </Text>
-      <AmountText align="right" style={tw`flex-1`} {...amountProps} />
+      <AmountText align={isRow ? 'right' : 'left'} style={isRow && tw`flex-1`} {...amountProps} />
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { useFormatter } from '../../providers/formatter';
 import { useRatesPerUsd } from '../../providers/selectors';
 import { useStoreState } from '../../providers/stores';
 import { useTheme } from '../../providers/theme';
+import { useIsLargeText } from '../../providers/useIsLargeText';
 import { usePairSeries } from '../../providers/usePairSeries';
 import { useOpenCostTool } from './CostToolSheets';
 
@@ -27,6 +28,7 @@ interface PairTrendProps {
 export function PairTrend({ pair, isCard = false }: PairTrendProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isRow = !useIsLargeText() && !isCard;
   const openCostTool = useOpenCostTool();
   const orientedPair = orientPair(pair, useRatesPerUsd());
   const rateText = useRateText(orientedPair);
@@ -43,11 +45,12 @@ export function PairTrend({ pair, isCard = false }: PairTrendProps): ReactNode {
       accessibilityHint={t('costTools.pair.openHint')}
       style={tw.style(
         'gap-3',
-        isCard ? 'grow rounded-card border border-border bg-card p-4' : 'flex-row items-center',
+        isCard && 'grow rounded-card border border-border bg-card p-4',
+        isRow && 'flex-row items-center',
       )}
       onPress={() => openCostTool({ kind: 'pair', pair })}
     >
-      <View style={tw.style('flex-row items-center', { 'flex-1': !isCard })}>
+      <View style={tw.style('flex-row items-center', { 'flex-1': isRow })}>
         <View style={tw`flex-1`}>
           <AmountText variant={isCard ? 'title' : 'bodyStrong'}>{rateText}</AmountText>
           {series && <ChangeText change={series.change} suffix={t('costTools.pair.thisWeek')} />}
@@ -68,7 +71,7 @@ export function PairTrend({ pair, isCard = false }: PairTrendProps): ReactNode {
         <Sparkline
           isLoading
           points={series?.points ?? []}
-          style={isCard ? tw`min-h-16 grow` : tw`h-11 w-28`}
+          style={isRow ? tw`h-11 w-1/4` : tw.style('min-h-16', { grow: isCard })}
         />
       )}
     </Touchable>
