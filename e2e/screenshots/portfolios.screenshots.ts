@@ -47,9 +47,18 @@ async function pressRow(page, namePattern) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
-async function scrollToEnd(page) {
-  await page.mouse.move(8, 400);
-  await page.mouse.wheel(0, 5000);
+/** Each variant changes the height of a list, so the scrolling repeats during the capture. */
+async function captureListEnd(page, captureScreen, name) {
+  const intervalId = await page.evaluate(() =>
+    setInterval(() => {
+      for (const element of document.querySelectorAll('div')) {
+        if (getComputedStyle(element).overflowY === 'auto')
+          element.scrollTop = element.scrollHeight;
+      }
+    }, 100),
+  );
+  await captureScreen(name);
+  await page.evaluate((id) => clearInterval(id), intervalId);
 }
 
 test('first portfolio', async ({ app, page, t, captureScreen }) => {
@@ -70,7 +79,7 @@ test('first portfolio', async ({ app, page, t, captureScreen }) => {
   await app.getControl('textbox', t('portfolios.editor.quantity')).fill('0.25');
   await captureScreen('editor-new');
   await app.pressButton(t('common.save'));
-  await page.getByRole('button', { name: /25\sBTC/ }).waitFor();
+  await page.getByText(t('charts.empty.ready.title')).waitFor();
   await captureScreen('detail-not-enough-data');
 });
 
@@ -80,13 +89,12 @@ test('portfolios with history, then a lapse', async ({ app, page, t, captureScre
   });
   await page.getByRole('button', { name: /^Trip.*%/ }).waitFor();
   await pressRow(page, /^Long term/);
+  await page.getByText(t('portfolios.detail.netInvested')).waitFor();
   await captureScreen('detail');
-  await scrollToEnd(page);
-  await captureScreen('detail-holdings');
+  await captureListEnd(page, captureScreen, 'detail-holdings');
   await pressRow(page, /BTC/);
   await captureScreen('asset');
-  await scrollToEnd(page);
-  await captureScreen('asset-purchases');
+  await captureListEnd(page, captureScreen, 'asset-purchases');
   await pressRow(page, /^0.1\sBTC/);
   await app.getControl('textbox', t('portfolios.editor.quantity')).fill('3');
   await app.pressButton(t('common.save'));
@@ -111,8 +119,7 @@ test('portfolios with history, then a lapse', async ({ app, page, t, captureScre
   await captureScreen('asset-locked');
   await app.pressButton(t('common.back'));
   await captureScreen('detail-locked');
-  await scrollToEnd(page);
-  await captureScreen('detail-locked-holdings');
+  await captureListEnd(page, captureScreen, 'detail-locked-holdings');
 });
 
 test('only Premium assets on the Free tier', async ({ app, page, captureScreen }) => {
@@ -127,8 +134,7 @@ test('long content', async ({ app, page, captureScreen }) => {
   await captureScreen('long-list');
   await pressRow(page, /^Everything/);
   await captureScreen('long-detail');
-  await scrollToEnd(page);
-  await captureScreen('long-holdings');
+  await captureListEnd(page, captureScreen, 'long-holdings');
 });
 
 test('offline, loading and failures', async ({ app, page, t, captureScreen }) => {

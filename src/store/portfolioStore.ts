@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type ExtractState, type StoreApi } from 'zustand';
 import {
   deletePortfolio,
   insertPortfolio,
@@ -11,7 +11,7 @@ import type { PurchaseChange } from '../domain/portfolio/applyPurchaseChange';
 import type { Oversell } from '../domain/portfolio/findOversell';
 import type { Purchase } from '../domain/portfolio/purchase';
 import type { Services } from '../services/Services';
-import type { Stores } from './Stores';
+import type { AnalyticsStore } from './analyticsStore';
 import { type LoadedPortfolio, readPortfolios, writePurchaseChange } from './portfolioTransactions';
 
 export type { LoadedPortfolio };
@@ -39,11 +39,15 @@ interface PortfolioContext {
   services: Pick<Services, 'clock' | 'idGenerator'>;
 }
 
+interface PortfolioDependencies {
+  analytics: { getState(): Pick<ExtractState<AnalyticsStore>, 'trackEvent'> };
+}
+
 export type PortfolioStore = StoreApi<PortfolioState>;
 
 export function createPortfolioStore(
   { getDatabase, services }: PortfolioContext,
-  { analytics }: Pick<Stores, 'analytics'>,
+  { analytics }: PortfolioDependencies,
 ): PortfolioStore {
   /** Runs `write`, if any, and publishes the resulting portfolios once they are committed. */
   async function commitAndReload(

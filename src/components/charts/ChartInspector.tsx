@@ -68,8 +68,8 @@ function InspectedPoint({
   const color = useTrendColor(content.points);
   const detail = content.formatDetail?.(date);
   const x = scale.getX(date);
-  const position = x > width / 2 ? { right: width - x + TOOLTIP_GAP } : { left: x + TOOLTIP_GAP };
-  const maxWidth = Math.max(x, width - x) - TOOLTIP_GAP;
+  const flexDirection = x > width / 2 ? 'row-reverse' : 'row';
+  const tooltipOffset = Math.min(x, width - x) + TOOLTIP_GAP;
   const textProps = { color: 'onSurfaceInverse', maxFontSizeMultiplier: 1.3 } as const;
 
   return (
@@ -78,30 +78,22 @@ function InspectedPoint({
         <Line x1={x} x2={x} y2={height - labelHeight} stroke={colors.controlOutline} />
         <TrendDot x={x} y={scale.getY(value)} color={color} />
       </Svg>
-      <View
-        style={[
-          tw`absolute top-0 rounded-field bg-surfaceInverse px-3 py-2`,
-          position,
-          { maxWidth },
-        ]}
-      >
-        <Text variant="caption" {...textProps}>
-          {formatDate(date)}
-        </Text>
-        <Text
-          variant="bodyStrong"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={{ fontVariant: ['tabular-nums'] }}
-          {...textProps}
-        >
-          {content.formatValue(date)}
-        </Text>
-        {detail ? (
+      <View style={[tw`absolute inset-x-0 top-0`, { flexDirection }]}>
+        {/* This spacer shrinks, so a wide tooltip covers the line instead of clipping its text. */}
+        <View style={{ width: tooltipOffset, flexShrink: 1 }} />
+        <View style={tw`max-w-full rounded-field bg-surfaceInverse px-3 py-2`}>
           <Text variant="caption" {...textProps}>
-            {detail}
+            {formatDate(date)}
           </Text>
-        ) : null}
+          <Text variant="bodyStrong" style={{ fontVariant: ['tabular-nums'] }} {...textProps}>
+            {content.formatValue(date)}
+          </Text>
+          {!!detail && (
+            <Text variant="caption" {...textProps}>
+              {detail}
+            </Text>
+          )}
+        </View>
       </View>
     </>
   );

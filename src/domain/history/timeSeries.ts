@@ -60,6 +60,13 @@ export function forwardFill<Item extends Dated>(
   return values;
 }
 
+/** Pairs each of `dates` with the value at its index. A date whose value is NaN has no point. */
+export function createPoints(dates: readonly CalendarDate[], values: Float64Array): ChartPoint[] {
+  return dates
+    .map((date, index) => ({ date, value: values[index]! }))
+    .filter((point) => !Number.isNaN(point.value));
+}
+
 /** Returns every date from `startDate` up to, but excluding, `endDate`. */
 export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
   const dates: CalendarDate[] = [];

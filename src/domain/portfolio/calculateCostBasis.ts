@@ -1,5 +1,5 @@
 import { type Decimal, ZERO } from '../money/decimal';
-import { addAmounts } from './amounts';
+import { addAmounts, subtractAmounts } from './amounts';
 import { calculateCashFlow, type CashFlow } from './cashFlow';
 import { isSale, type Ledger } from './ledger';
 import type { ValuationContext } from './valuation';
@@ -20,7 +20,6 @@ export interface CostBasis {
 export function calculateCostBasis(ledger: Ledger, context: ValuationContext): CostBasis {
   const cashFlows: CashFlow[] = [];
   let cost: Decimal | null = ZERO;
-  let netInvested: Decimal | null = ZERO;
   let realizedPnl: Decimal | null = ZERO;
   // The average stays a ratio, so that no cost is derived from a rounded price.
   let costAfterLastBuy: Decimal | null = ZERO;
@@ -29,13 +28,13 @@ export function calculateCostBasis(ledger: Ledger, context: ValuationContext): C
   for (const { record, heldQuantity } of ledger.entries) {
     const cashFlow = calculateCashFlow(record, context);
     cashFlows.push(cashFlow);
-    netInvested = addAmounts(netInvested, cashFlow.amount);
 
     if (isSale(record)) {
+      const costLessProceeds = addAmounts(cost, cashFlow.amount);
       cost = heldQuantity.isZero()
         ? ZERO
         : costAfterLastBuy && costAfterLastBuy.times(heldQuantity).div(quantityAfterLastBuy);
-      realizedPnl = cost && netInvested && cost.minus(netInvested);
+      realizedPnl = addAmounts(realizedPnl, subtractAmounts(cost, costLessProceeds));
     } else {
       cost = addAmounts(cost, cashFlow.amount);
       costAfterLastBuy = cost;

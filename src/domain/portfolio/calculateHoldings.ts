@@ -1,4 +1,5 @@
 import type { Decimal } from '../money/decimal';
+import { subtractAmounts } from './amounts';
 import { calculateCostBasis, type CostBasis } from './calculateCostBasis';
 import { calculatePositions, type Position } from './calculatePositions';
 import { buildLedgers, type Ledger } from './ledger';
@@ -27,10 +28,10 @@ export function calculateHoldings({ purchases, ...context }: HoldingsInput): Hol
 export function calculateLedgerHoldings(
   ledgers: readonly Ledger[],
   context: ValuationContext,
+  getCostBasis = calculateCostBasis,
 ): Holding[] {
   return calculatePositions(ledgers, context).map((position) => {
-    const costBasis = calculateCostBasis(position, context);
-    const pnl = position.value && costBasis.cost && position.value.minus(costBasis.cost);
-    return { ...position, ...costBasis, pnl };
+    const costBasis = getCostBasis(position, context);
+    return { ...position, ...costBasis, pnl: subtractAmounts(position.value, costBasis.cost) };
   });
 }

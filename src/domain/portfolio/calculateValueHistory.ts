@@ -1,6 +1,6 @@
 import { BASE_CODE } from '../assets/asset';
 import { type ChartRange, clampStartDate, getRangeStartDate } from '../history/chartRange';
-import { type ChartPoint, forwardFill, listDates } from '../history/timeSeries';
+import { type ChartPoint, createPoints, forwardFill, listDates } from '../history/timeSeries';
 import type { CalendarDate } from '../time/calendarDate';
 import type { Ledger } from './ledger';
 import { calculateValueOnDate, type ValuationContext } from './valuation';
@@ -30,21 +30,22 @@ function calculateClosingPoints(
   dates: readonly CalendarDate[],
   context: ValuationContext,
 ): ChartPoint[] {
-  const points = dates.map((date) => ({ date, value: 0 }));
+  const dateCount = dates.length;
+  const values = new Float64Array(dateCount);
   const currencyCloses = fillCloses(context.currencyCode, dates, context);
 
   for (const { assetCode, entries } of ledgers) {
     const needsConversion = assetCode !== context.currencyCode;
     const closes = fillCloses(assetCode, dates, context);
     const quantities = forwardFill(entries, dates, (entry) => entry.heldQuantity.toNumber(), 0);
-    for (let index = 0; index < dates.length; index += 1) {
+    for (let index = 0; index < dateCount; index += 1) {
       const quantity = quantities[index]!;
       if (quantity === 0) continue;
       const price = needsConversion ? closes[index]! / currencyCloses[index]! : 1;
-      points[index]!.value += quantity * price;
+      values[index]! += quantity * price;
     }
   }
-  return points.filter((point) => !Number.isNaN(point.value));
+  return createPoints(dates, values);
 }
 
 /** Dates before the first close take NaN, which propagates to the sum of that day. */

@@ -1,5 +1,5 @@
 import type { ChartRange } from '../history/chartRange';
-import { type ChartPoint, findLatestItem, forwardFill } from '../history/timeSeries';
+import { type ChartPoint, createPoints, findLatestItem, forwardFill } from '../history/timeSeries';
 import { type Decimal, ZERO } from '../money/decimal';
 import type { CalendarDate } from '../time/calendarDate';
 import { addAmounts } from './amounts';
@@ -33,9 +33,7 @@ export function createPortfolioChart(
 
   return {
     valuePoints,
-    netInvestedPoints: dates
-      .map((date, index) => ({ date, value: amounts[index]! }))
-      .filter((point) => !Number.isNaN(point.value)),
+    netInvestedPoints: createPoints(dates, amounts),
     getExactFigures(date) {
       const runningTotal = findLatestItem(runningTotals, date);
       return {

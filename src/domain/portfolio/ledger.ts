@@ -85,6 +85,9 @@ export function getSellableQuantity(ledger: Ledger, date: CalendarDate): Decimal
 }
 
 function appendDateRecords<Item extends Trade>(ledger: Ledger<Item>, records: Item[]): void {
+  // Most dates have one record, which needs no reordering.
+  if (records.length === 1 && tryAppendRecord(ledger, records[0]!)) return;
+
   const lastBuyIndex = records.map(isSale).lastIndexOf(false);
   const deferredSales: Item[] = [];
   records.forEach((record, index) => {

@@ -54,7 +54,9 @@ it('shows no profit for a purchase whose date has no rate', async () => {
   await renderPortfolioDetail([{ ...PESO_PRICED_BUY, date: '2020-01-01' }]);
 
   expect(screen.getByText('Profit unavailable')).toBeOnTheScreen();
-  expect(screen.getByText(/no exchange rate for the date of some purchases/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/no exchange rate for your BTC transaction on 1 Jan 2020/),
+  ).toBeOnTheScreen();
 });
 
 it('values an asset that left the snapshot at its last close, and gives that date', async () => {

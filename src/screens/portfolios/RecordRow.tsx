@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../providers/theme';
-import { useIsLargeText } from './useIsLargeText';
+import { useIsLargeText } from '../../providers/useIsLargeText';
 
 interface RecordRowProps {
   icon: ReactNode;
@@ -37,11 +37,11 @@ export function RecordRow({
     <Touchable style={tw`flex-row items-center gap-3 py-2`} onPress={onPress}>
       {icon}
       <View style={tw`flex-1`}>
-        <View style={!isLargeText && tw`flex-row justify-between gap-3`}>
+        <View style={!isLargeText && tw`flex-row justify-between gap-2`}>
           <Text variant="bodyStrong" style={tw`shrink`}>
             {title}
           </Text>
-          {amount && <View style={!isLargeText && tw`min-w-[42%] flex-1`}>{amount}</View>}
+          {amount && <View style={!isLargeText && tw`min-w-[38%] flex-1`}>{amount}</View>}
         </View>
         <View style={tw`flex-row flex-wrap gap-x-3`}>
           <Text variant="detail" color="textSecondary" style={tw`shrink`}>

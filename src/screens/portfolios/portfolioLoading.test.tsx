@@ -13,6 +13,7 @@ import { getButton, renderPortfolioDetail, renderPortfolios } from '../../../tes
 import * as closeRepository from '../../database/closeRepository';
 import * as purchaseRepository from '../../database/purchaseRepository';
 import * as marketData from '../../domain/history/marketData';
+import * as cashFlow from '../../domain/portfolio/cashFlow';
 
 const TEN_YEAR_CLOSES = {
   BTC: createDailyCloses('2017-01-08', Array(3652).fill(40000)),
@@ -69,18 +70,29 @@ it('shows the total and the value of each holding before any close is read', asy
   expect(screen.getByRole('progressbar', { name: 'Loading the chart' })).toBeOnTheScreen();
 });
 
-it('converts no amount again while the rates and the closes are unchanged', async () => {
+it('converts no amount again on the minute tick', async () => {
   const convertOnDate = jest.spyOn(marketData, 'convertOnDate');
   const services = await renderPortfolioDetail(PURCHASES);
   await pressButton(/^Bitcoin/);
+  await setControls(services, { networkMonitor: { isOnline: false }, clock: { offsetHours: 0.1 } });
   expect(convertOnDate).toHaveBeenCalled();
   convertOnDate.mockClear();
 
-  await setControls(services, { networkMonitor: { isOnline: false }, clock: { offsetHours: 0.1 } });
   await advanceTime(millisecondsInMinute);
 
   expect(screen.getByText(/Rates from 6 min ago/)).toBeOnTheScreen();
   expect(convertOnDate).not.toHaveBeenCalled();
+});
+
+it('calculates no cost again when a reload finds the same closes', async () => {
+  const services = await renderPortfolioDetail(PURCHASES);
+  const loadCloses = jest.spyOn(closeRepository, 'loadCloses');
+  const calculateCashFlow = jest.spyOn(cashFlow, 'calculateCashFlow');
+
+  await setControls(services, { networkMonitor: { isOnline: false } });
+
+  expect(loadCloses).toHaveBeenCalled();
+  expect(calculateCashFlow).not.toHaveBeenCalled();
 });
 
 it('completes the profit when the connection returns', async () => {

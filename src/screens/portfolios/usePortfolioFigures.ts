@@ -15,6 +15,7 @@ import {
   type TotalValue,
 } from '../../domain/portfolio/totals';
 import { useTier } from '../../providers/selectors';
+import { getCachedCostBasis } from './getCachedCostBasis';
 import { usePreviousCloseDate, useValuation, type Valuation } from './useValuation';
 
 const UNAVAILABLE_PROFIT: TotalProfit = { unrealized: null, realized: null };
@@ -53,7 +54,9 @@ export function usePortfolioFigures(
   const valuation = useValuation(currencyCode, request);
   const { context, hasReadCache } = valuation;
   const figures = useMemo(() => {
-    const holdings = hasReadCache ? calculateLedgerHoldings(ledgers, context) : null;
+    const holdings = hasReadCache
+      ? calculateLedgerHoldings(ledgers, context, getCachedCostBasis)
+      : null;
     return {
       total: calculateTotalValue(ledgers, context),
       dailyChange: calculateDailyChange(ledgers, previousCloseDate, context),

@@ -5,9 +5,10 @@ import { Text } from '../../../components/Text';
 import { useTheme } from '../../../providers/theme';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
 import { CostNotice } from '../CostNotice';
+import { ExclusionNotices } from '../ExclusionNotices';
+import { RateNotice } from '../RateNotice';
 import { RefreshableList } from '../RefreshableList';
 import { SectionHeading } from '../SectionHeading';
-import { TotalNotices } from '../TotalNotices';
 import { usePortfolioFigures } from '../usePortfolioFigures';
 import { HoldingCard } from './HoldingCard';
 import { PriceHistory } from './PriceHistory';
@@ -41,7 +42,8 @@ export function AssetDetail({ portfolio, assetCode }: AssetDetailProps): ReactNo
           <>
             <View style={tw`gap-3`}>
               {hasPriceHistory && <PriceHistory assetCode={assetCode} figures={figures} />}
-              <TotalNotices figures={figures} />
+              <RateNotice figures={figures} />
+              <ExclusionNotices figures={figures} />
               <CostNotice figures={figures} />
               {ledger && <HoldingCard ledger={ledger} figures={figures} />}
             </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { createAmountChange } from '../../../domain/history/change';
 import { UNAVAILABLE_TEXT } from '../../../domain/money/formatAmount';
 import { hasSales, isHeld, type Ledger } from '../../../domain/portfolio/ledger';
 import { useFormatter } from '../../../providers/formatter';
@@ -56,10 +57,7 @@ export function HoldingCard({ ledger, figures }: HoldingCardProps): ReactNode {
       )}
       {hasSales(ledger) && (
         <FigureRow label={t('portfolios.figures.realizedProfit')}>
-          <ChangeFigure
-            change={profit.realized && { amount: profit.realized, percentage: null }}
-            valuation={valuation}
-          />
+          <ChangeFigure change={createAmountChange(profit.realized)} valuation={valuation} />
         </FigureRow>
       )}
     </ListCard>

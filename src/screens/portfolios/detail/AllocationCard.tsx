@@ -12,8 +12,8 @@ import {
 import type { Position } from '../../../domain/portfolio/calculatePositions';
 import { useFormatter } from '../../../providers/formatter';
 import { useTheme } from '../../../providers/theme';
+import { useIsLargeText } from '../../../providers/useIsLargeText';
 import { SERIES_COLORS } from '../../../theme/colors';
-import { useIsLargeText } from '../useIsLargeText';
 
 const DONUT_SIZE = 92;
 

@@ -11,13 +11,13 @@ export function DetailPane({ portfolio }: { portfolio: LoadedPortfolio }): React
   const { tw } = useTheme();
   return (
     <View style={tw`flex-1 border-l border-border`}>
-      <View style={tw`flex-row flex-wrap items-center justify-between gap-3 px-4 pb-1 pt-4`}>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-3 px-4 pb-2 pt-4`}>
         <Text role="heading" variant="title" style={tw`shrink`}>
           {portfolio.name}
         </Text>
         <AddPurchaseButton portfolioId={portfolio.id} style={tw`min-h-touch rounded-field`} />
       </View>
-      <PortfolioDetail portfolio={portfolio} />
+      <PortfolioDetail portfolio={portfolio} isBesideList />
     </View>
   );
 }

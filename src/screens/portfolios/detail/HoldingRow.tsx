@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../../components/AssetIcon';
 import { PremiumBadge } from '../../../components/Badge';
+import { createAmountChange } from '../../../domain/history/change';
 import type { Ledger } from '../../../domain/portfolio/ledger';
 import { useFormatter } from '../../../providers/formatter';
 import { useOpenPaywall } from '../../../providers/useOpenPaywall';
@@ -42,12 +43,7 @@ export function HoldingRow({ holding, valuation, onPress }: HoldingRowProps): Re
             })
           : units
       }
-      subtitleFigure={
-        <ChangeFigure
-          change={pnl ? { amount: pnl, percentage: null } : null}
-          valuation={valuation}
-        />
-      }
+      subtitleFigure={<ChangeFigure change={createAmountChange(pnl)} valuation={valuation} />}
       onPress={onPress}
     >
       {holding.lastCloseDate && <LastCloseNote date={holding.lastCloseDate} />}
@@ -66,10 +62,7 @@ export function SoldHoldingRow({ holding, valuation, onPress }: HoldingRowProps)
       title={formatAssetName(assetCode)}
       subtitle={t('portfolios.asset.sell', { date: formatDate(entries[entries.length - 1]!.date) })}
       subtitleFigure={
-        <ChangeFigure
-          change={realizedPnl ? { amount: realizedPnl, percentage: null } : null}
-          valuation={valuation}
-        />
+        <ChangeFigure change={createAmountChange(realizedPnl)} valuation={valuation} />
       }
       onPress={onPress}
     />

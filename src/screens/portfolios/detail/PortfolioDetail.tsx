@@ -8,9 +8,10 @@ import { useAppNavigation } from '../../../providers/navigation';
 import { useTheme } from '../../../providers/theme';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
 import { CostNotice } from '../CostNotice';
+import { ExclusionNotices } from '../ExclusionNotices';
+import { RateNotice } from '../RateNotice';
 import { RefreshableList } from '../RefreshableList';
 import { SectionHeading } from '../SectionHeading';
-import { TotalNotices } from '../TotalNotices';
 import { usePortfolioFigures } from '../usePortfolioFigures';
 import { AllocationCard } from './AllocationCard';
 import { HoldingRow, LockedHoldingRow, SoldHoldingRow } from './HoldingRow';
@@ -19,7 +20,16 @@ import { PortfolioTotal } from './PortfolioTotal';
 import { ValueChart } from './ValueChart';
 import { type HoldingListItem, useHoldingListItems } from './useHoldingListItems';
 
-export function PortfolioDetail({ portfolio }: { portfolio: LoadedPortfolio }): ReactNode {
+interface PortfolioDetailProps {
+  portfolio: LoadedPortfolio;
+  /** Omits the rate notice, which the list already shows. */
+  isBesideList?: boolean;
+}
+
+export function PortfolioDetail({
+  portfolio,
+  isBesideList = false,
+}: PortfolioDetailProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const navigation = useAppNavigation();
@@ -61,7 +71,8 @@ export function PortfolioDetail({ portfolio }: { portfolio: LoadedPortfolio }): 
       ListHeaderComponent={
         <View style={tw`gap-3`}>
           <PortfolioTotal portfolio={portfolio} figures={figures} />
-          <TotalNotices figures={figures} />
+          {!isBesideList && <RateNotice figures={figures} />}
+          <ExclusionNotices figures={figures} />
           <LockedCurrencyNotice currencyCode={portfolio.displayCurrency} />
           <CostNotice figures={figures} />
           {figures.ledgers.length > 0 && <ValueChart figures={figures} />}

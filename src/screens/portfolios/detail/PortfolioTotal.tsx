@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { hasSales, isHeld } from '../../../domain/portfolio/ledger';
+import { isHeld } from '../../../domain/portfolio/ledger';
 import { useTheme } from '../../../providers/theme';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
-import { ChangeFigure } from '../ChangeFigure';
-import { DailyChangeFigure } from '../DailyChangeFigure';
 import { MoneyText } from '../MoneyText';
 import { PortfolioMenuButton } from '../menu/PortfolioMenuButton';
 import type { PortfolioFigures } from '../usePortfolioFigures';
+import { SecondaryFigures } from './SecondaryFigures';
 import { UnrealizedProfit } from './UnrealizedProfit';
 
 interface PortfolioTotalProps {
@@ -18,10 +17,9 @@ interface PortfolioTotalProps {
 
 /** The total, the profits and today's change, with the portfolio's menu. */
 export function PortfolioTotal({ portfolio, figures }: PortfolioTotalProps): ReactNode {
-  const { dailyChange, ledgers, profit, total, valuation } = figures;
+  const { ledgers, total, valuation } = figures;
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const hasHeldAssets = ledgers.some(isHeld);
 
   return (
     <View>
@@ -38,21 +36,8 @@ export function PortfolioTotal({ portfolio, figures }: PortfolioTotalProps): Rea
           background="surfaceMuted"
         />
       </View>
-      {hasHeldAssets && <UnrealizedProfit figures={figures} />}
-      <View style={tw`flex-row flex-wrap gap-x-3 pt-1`}>
-        {hasHeldAssets && (
-          <DailyChangeFigure variant="caption" change={dailyChange} valuation={valuation} />
-        )}
-        {ledgers.some(hasSales) && (
-          <ChangeFigure
-            variant="caption"
-            change={profit.realized && { amount: profit.realized, percentage: null }}
-            valuation={valuation}
-            suffix={t('portfolios.detail.realized')}
-            unavailableText={t('portfolios.detail.realizedUnavailable')}
-          />
-        )}
-      </View>
+      {ledgers.some(isHeld) && <UnrealizedProfit figures={figures} />}
+      <SecondaryFigures figures={figures} />
     </View>
   );
 }

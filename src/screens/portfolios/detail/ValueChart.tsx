@@ -29,9 +29,16 @@ export function ValueChart({ figures }: { figures: PortfolioFigures }): ReactNod
     [holdings, market, range, currencyCode],
   );
 
-  function formatFigure(date: CalendarDate, name: 'value' | 'netInvested'): string {
-    const amount = chart?.getExactFigures(date)[name];
-    return amount ? formatMoney(amount, currencyCode) : UNAVAILABLE_TEXT;
+  function formatValue(date: CalendarDate): string {
+    const value = chart?.getExactFigures(date).value;
+    return value ? formatMoney(value, currencyCode) : UNAVAILABLE_TEXT;
+  }
+
+  function formatNetInvested(date: CalendarDate): string | null {
+    const netInvested = chart?.getExactFigures(date).netInvested;
+    if (!netInvested) return null;
+    const amount = formatMoney(netInvested, currencyCode);
+    return t('portfolios.detail.netInvestedAmount', { amount });
   }
 
   return (
@@ -44,10 +51,8 @@ export function ValueChart({ figures }: { figures: PortfolioFigures }): ReactNod
           points: chart?.netInvestedPoints ?? NO_POINTS,
         }}
         status={chart ? status : 'loading'}
-        formatValue={(date) => formatFigure(date, 'value')}
-        formatDetail={(date) =>
-          t('portfolios.detail.netInvestedAmount', { amount: formatFigure(date, 'netInvested') })
-        }
+        formatValue={formatValue}
+        formatDetail={formatNetInvested}
         onRetry={() => {
           retry();
           figures.valuation.retry();

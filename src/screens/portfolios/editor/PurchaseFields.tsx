@@ -11,7 +11,7 @@ import { TRADE_SIDES } from '../../../domain/portfolio/ledger';
 import { MIN_PURCHASE_DATE } from '../../../domain/portfolio/validatePurchase';
 import { useTheme } from '../../../providers/theme';
 import { useCurrentDate } from '../../../providers/useCurrentDate';
-import { useIsLargeText } from '../useIsLargeText';
+import { useIsLargeText } from '../../../providers/useIsLargeText';
 import { AssetField } from './AssetField';
 import { PriceField } from './PriceField';
 import { QuantityField } from './QuantityField';

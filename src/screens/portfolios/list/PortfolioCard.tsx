@@ -9,6 +9,7 @@ import { summarizePortfolio } from '../../../domain/portfolio/summarizePortfolio
 import { partitionLedgers } from '../../../domain/portfolio/totals';
 import { useTier } from '../../../providers/selectors';
 import { useTheme } from '../../../providers/theme';
+import { useIsLargeText } from '../../../providers/useIsLargeText';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
 import { DailyChangeFigure } from '../DailyChangeFigure';
 import { MoneyText } from '../MoneyText';
@@ -32,6 +33,7 @@ export function PortfolioCard({
   const { context, status } = valuation;
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isLargeText = useIsLargeText();
   const tier = useTier();
   const previousCloseDate = usePreviousCloseDate();
   const { total, dailyChange, sparklinePoints } = useMemo(() => {
@@ -52,8 +54,8 @@ export function PortfolioCard({
         <Text variant="bodyStrong" style={tw`pr-9`}>
           {portfolio.name}
         </Text>
-        <View style={tw`flex-row items-end gap-3`}>
-          <View style={tw`flex-1`}>
+        <View style={tw.style('gap-3', !isLargeText && 'flex-row items-end')}>
+          <View style={!isLargeText && tw`flex-1`}>
             <Text variant="detail" color="textSecondary" style={tw`pb-1`}>
               {assetCount > 0
                 ? t('portfolios.assetCount', { count: assetCount })
@@ -68,7 +70,7 @@ export function PortfolioCard({
             <Sparkline
               points={sparklinePoints}
               isLoading={status === 'loading'}
-              style={tw`h-15 w-[44%]`}
+              style={tw.style('h-15', !isLargeText && 'w-[44%]')}
             />
           )}
         </View>

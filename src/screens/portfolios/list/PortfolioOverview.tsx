@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../../providers/theme';
+import { useIsLargeText } from '../../../providers/useIsLargeText';
 import type { LoadedPortfolio } from '../../../store/portfolioStore';
+import { ExclusionNotices } from '../ExclusionNotices';
+import { RateNotice } from '../RateNotice';
 import { RefreshableList } from '../RefreshableList';
-import { TotalNotices } from '../TotalNotices';
 import { DetailPane } from '../detail/DetailPane';
 import { CombinedTotal } from './CombinedTotal';
 import { PortfolioCard } from './PortfolioCard';
@@ -26,11 +28,14 @@ export function PortfolioOverview({
 }: PortfolioOverviewProps): ReactNode {
   const { tw } = useTheme();
   const figures = useCombinedFigures(portfolios);
+  const isLargeText = useIsLargeText();
+  // The hero does not scroll, and with large text the total would take half of the screen.
+  const isTotalInHero = !selectedPortfolio && !isLargeText;
 
   return (
     <>
       <PortfoliosHero hasPortfolios onAdd={onAdd}>
-        {!selectedPortfolio && <CombinedTotal figures={figures} style={tw`px-4 pb-4`} />}
+        {isTotalInHero && <CombinedTotal figures={figures} style={tw`px-4 pb-4`} />}
       </PortfoliosHero>
       <View style={tw`flex-1 flex-row`}>
         <View style={selectedPortfolio ? tw`w-[45%] max-w-96` : tw`flex-1`}>
@@ -41,10 +46,11 @@ export function PortfolioOverview({
               <View style={tw`gap-3`}>
                 {/* The gap after this spacer applies only if something follows it. */}
                 <View style={tw`h-1`} />
-                {selectedPortfolio && (
+                {!isTotalInHero && (
                   <CombinedTotal figures={figures} style={tw`rounded-card bg-brand p-4`} />
                 )}
-                <TotalNotices figures={figures} />
+                <RateNotice figures={figures} />
+                <ExclusionNotices figures={figures} />
               </View>
             }
             renderItem={({ item }) => (
