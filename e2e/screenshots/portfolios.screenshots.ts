@@ -70,6 +70,7 @@ test('first portfolio', async ({ app, page, t, captureScreen }) => {
   await captureScreen('sheet-name');
   await app.getControl('textbox', t('portfolios.name.label')).fill('Savings');
   await app.pressButton(t('portfolios.name.create'));
+  await page.getByText(t('portfolios.detail.empty.title')).waitFor();
   await captureScreen('detail-empty');
   await app.pressButton(t('portfolios.addPurchase'));
   await app.getControl('textbox', t('portfolios.editor.fee')).fill('-5');

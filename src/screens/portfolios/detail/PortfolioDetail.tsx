@@ -80,11 +80,13 @@ export function PortfolioDetail({
         </View>
       }
       ListEmptyComponent={
-        <EmptyState
-          illustration="lock-closed"
-          title={t('portfolios.detail.allLocked')}
-          message={t('portfolios.asset.locked.message')}
-        />
+        <View style={tw`pt-10`}>
+          <EmptyState
+            illustration="lock-closed"
+            title={t('portfolios.detail.allLocked')}
+            message={t('portfolios.asset.locked.message')}
+          />
+        </View>
       }
     />
   );
