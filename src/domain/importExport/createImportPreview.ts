@@ -16,14 +16,14 @@ export function createImportPreview(
   input: Omit<ImportPlanInput, 'mode'>,
 ): ImportPreview {
   const { file } = input;
+  const append = planImport({ ...input, mode: 'append' });
+  // With no stored purchases, as on a new phone, a replace has nothing to delete.
+  const replace = input.purchases.length === 0 ? append : planImport({ ...input, mode: 'replace' });
   return {
     fileName,
     file,
     rowCount: file.validRows.length + file.rejectedRows.length,
     portfolioCount: new Set(file.portfolios.map(({ name }) => getPortfolioNameKey(name))).size,
-    planByMode: {
-      append: planImport({ ...input, mode: 'append' }),
-      replace: planImport({ ...input, mode: 'replace' }),
-    },
+    planByMode: { append, replace },
   };
 }

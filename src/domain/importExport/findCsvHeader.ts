@@ -7,14 +7,13 @@ import {
   REQUIRED_FIELDS,
 } from './columns';
 import type { FileError } from './importTypes';
+import type { CsvDialect } from './splitCsvRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEARCHED_ROW_COUNT = 50;
 const SEARCHED_CHARACTER_COUNT = 64 * 1024;
 
-export interface CsvHeader {
-  delimiter: string;
-  newline: '\n' | '\r';
+export interface CsvHeader extends CsvDialect {
   rowIndex: number;
   cells: string[];
   columnIndexes: ColumnIndexes;

@@ -33,6 +33,13 @@ describe('parsePortfoliosJson', () => {
     expect(file.validRows[0].note).toBe(note);
   });
 
+  it('removes null characters from the name in a portfolio and in its rows', () => {
+    expect(parseValue([{ ...PORTFOLIO, name: 'Ma\0in' }])).toMatchObject({
+      portfolios: [{ name: 'Main' }],
+      validRows: [{ portfolioName: 'Main' }],
+    });
+  });
+
   it.each([
     ['one portfolio object', PORTFOLIO],
     ['a wrapper object', { portfolios: [PORTFOLIO] }],

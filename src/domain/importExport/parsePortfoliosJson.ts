@@ -1,6 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { getPortfolioNameError, normalizePortfolioName } from '../portfolio/portfolioName';
+import { removeNullCharacters } from './cells/removeNullCharacters';
 import { findColumnIndexes, getHeaderKey, IMPORT_FIELDS } from './columns';
 import {
   countRows,
@@ -61,7 +62,7 @@ function readPortfolio(value: unknown, assetCodes: ReadonlySet<string>): JsonPor
   const purchases = getProperty(value, 'purchases');
   if (!Array.isArray(purchases)) return null;
 
-  const name = normalizePortfolioName(formatCell(getProperty(value, 'name')));
+  const name = normalizePortfolioName(removeNullCharacters(formatCell(getProperty(value, 'name'))));
   const isEmpty = purchases.length === 0;
   // Otherwise the rejected purchases report an invalid name.
   if (isEmpty && getPortfolioNameError(name) !== null) return null;
@@ -94,12 +95,14 @@ function createTable(entries: JsonPortfolio[]): Table {
         key === undefined ? '' : formatCell(purchase[key]),
       );
       cells[nameIndex] = portfolio.name;
-      rows.push({ rowNumber: rows.length + 1, cells });
+      rows.push(cells);
     }
   }
 
   return {
     rows,
+    firstRowNumber: 1,
+    isPurchaseRow: () => true,
     columnIndexes: Object.fromEntries(IMPORT_FIELDS.map((field, index) => [field, index])),
     columnCount: IMPORT_FIELDS.length,
     isLoneDotDecimal: true,

@@ -66,11 +66,21 @@ describe('a file as a spreadsheet saves it', () => {
     ['Stablecoin', '0.5'],
     ['SELL', '-0.5'],
     ['Venta', '-0.5'],
+    ['V', '-0.5'],
     ['Продажа', '-0.5'],
+    ['Withdrawal', '-0.5'],
+    ['Retiro', '-0.5'],
+    ['Вывод', '-0.5'],
   ])('reads the quantity of a row of type %s as %s', (type, expected) => {
     const { validRows } = parseLines(`${HEADER},type`, `${ROW},${type}`);
 
     expect(validRows[0].quantity.toFixed()).toBe(expected);
+  });
+
+  it('removes null characters from a name and a note', () => {
+    const { validRows } = parseLines(HEADER, 'Tr\0ip,BTC,1,2,USD,2025-01-06,Gi\0ft');
+
+    expect(validRows).toMatchObject([{ portfolioName: 'Trip', note: 'Gift' }]);
   });
 
   it('lists the columns that it ignores', () => {

@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import { unescapeText } from './cells/spreadsheetText';
 import {
   type CsvHeader,
@@ -8,12 +7,14 @@ import {
 } from './findCsvHeader';
 import {
   createFailedFile,
+  type ImportRow,
   MAX_IMPORT_ROW_COUNT,
   type ParsedFile,
   type ParseOptions,
 } from './importTypes';
 import { parseRows } from './parseRows';
-import type { TableRow } from './table';
+import { splitCsvRows } from './splitCsvRows';
+import type { Table, TableRow } from './table';
 
 /** Bounds memory, while leaving room for titles and blank rows between the purchases. */
 const MAX_PARSED_ROW_COUNT = 3 * MAX_IMPORT_ROW_COUNT;
@@ -22,43 +23,35 @@ const DELIMITER_HINT_PATTERN = /^\ufeff?sep=.\r?\n/i;
 
 /** Parses and validates the purchases of a CSV file. */
 export function parsePurchasesCsv(text: string, options: ParseOptions): ParsedFile {
-  const sheetText = text.slice(DELIMITER_HINT_PATTERN.exec(text)?.[0].length);
+  const delimiterHint = DELIMITER_HINT_PATTERN.exec(text)?.[0];
+  const sheetText = delimiterHint ? text.slice(delimiterHint.length) : text;
   const header = findCsvHeader(sheetText);
   const headerError = getHeaderError(header);
   if (headerError) return createFailedFile(headerError);
 
-  const { delimiter, newline, columnIndexes } = header;
-  const { data, errors, meta } = Papa.parse<string[]>(trimBlankRows(sheetText, header), {
-    delimiter,
-    newline,
-    preview: MAX_PARSED_ROW_COUNT,
-  });
-  // With an explicit delimiter and no `header` option, papaparse reports only quote errors.
-  const [quoteError] = errors;
-  if (quoteError) {
-    return createFailedFile({ cause: 'invalidQuote', rowNumber: (quoteError.row ?? 0) + 1 });
+  const sheet = splitCsvRows(trimBlankRows(sheetText, header), header, MAX_PARSED_ROW_COUNT);
+  if (sheet.invalidRowIndex !== undefined) {
+    return createFailedFile({ cause: 'invalidQuote', rowNumber: sheet.invalidRowIndex + 1 });
   }
 
-  const rows = getPurchaseRows(data, header);
-  if (meta.truncated || rows.length > MAX_IMPORT_ROW_COUNT) {
-    return createFailedFile({ cause: 'tooManyRows' });
-  }
-  if (rows.length === 0) return createFailedFile({ cause: 'empty' });
-
-  const table = {
-    rows,
-    columnIndexes,
+  const table: Table = {
+    rows: sheet.rows.slice(header.rowIndex + 1),
+    firstRowNumber: header.rowIndex + 2,
+    isPurchaseRow: (row) => !isBlankRow(row) && !isHeaderRow(row, header),
+    columnIndexes: header.columnIndexes,
     columnCount: header.cells.length,
-    isLoneDotDecimal: delimiter === ',',
+    isLoneDotDecimal: header.delimiter === ',',
     decodeText: unescapeText,
   };
+  if (sheet.isTruncated || hasTooManyRows(table)) return createFailedFile({ cause: 'tooManyRows' });
+  if (!table.rows.some(table.isPurchaseRow)) return createFailedFile({ cause: 'empty' });
+
   const { validRows, rejectedRows } = parseRows(table, options);
-  const portfolioNames = new Set(validRows.map((row) => row.portfolioName));
   return {
     format: 'csv',
     validRows,
     rejectedRows,
-    portfolios: [...portfolioNames].map((name) => ({ name, isEmpty: false })),
+    portfolios: getPortfolioNames(validRows).map((name) => ({ name, isEmpty: false })),
     ignoredColumnNames: getIgnoredColumnNames(header),
     fileError: null,
   };
@@ -70,22 +63,28 @@ function trimBlankRows(text: string, { delimiter, newline }: CsvHeader): string 
   let endIndex = text.length;
   while (endIndex > 0 && blankCharacters.includes(text.charAt(endIndex - 1))) endIndex -= 1;
   const newlineIndex = text.indexOf(newline, endIndex);
-  return newlineIndex === -1 ? text : text.slice(0, newlineIndex + 1);
+  const hasBlankRows = newlineIndex !== -1 && newlineIndex < text.length - 1;
+  return hasBlankRows ? text.slice(0, newlineIndex + 1) : text;
 }
 
-/** Returns the rows after `header`, except blank rows and repetitions of `header`. */
-function getPurchaseRows(sheetRows: string[][], header: CsvHeader): TableRow[] {
-  const headerText = header.cells.join('').trim();
-  const rows: TableRow[] = [];
-  sheetRows.forEach((cells, rowIndex) => {
-    if (rowIndex <= header.rowIndex || isBlankRow(cells)) return;
-    if (cells[1] === header.cells[1] && cells.join('').trim() === headerText) return;
-    rows.push({ rowNumber: rowIndex + 1, cells });
-  });
-  return rows;
+function hasTooManyRows({ rows, isPurchaseRow }: Table): boolean {
+  // The first condition avoids a full pass over a file that is within the limit.
+  return (
+    rows.slice(MAX_IMPORT_ROW_COUNT).some(isPurchaseRow) &&
+    rows.filter(isPurchaseRow).length > MAX_IMPORT_ROW_COUNT
+  );
 }
 
-function isBlankRow(cells: string[]): boolean {
-  // The first cell decides almost every row.
-  return cells[0]?.trim() === '' && cells.join('').trim() === '';
+function getPortfolioNames(rows: ImportRow[]): string[] {
+  const names = new Set<string>();
+  for (const row of rows) names.add(row.portfolioName);
+  return [...names];
+}
+
+function isBlankRow(row: TableRow): boolean {
+  return row.every((cell) => cell.trim() === '');
+}
+
+function isHeaderRow(row: TableRow, { cells }: CsvHeader): boolean {
+  return row[1] === cells[1] && row.join('').trim() === cells.join('').trim();
 }

@@ -1,13 +1,14 @@
 import type { ColumnIndexes } from './columns';
+import type { ImportField } from './importTypes';
 
-export interface TableRow {
-  rowNumber: number;
-  cells: string[];
-}
+export type TableRow = readonly string[];
 
 /** The purchases of a CSV or JSON file, as text. */
 export interface Table {
   rows: TableRow[];
+  firstRowNumber: number;
+  /** Returns false for a row that is skipped without an error, such as a blank one. */
+  isPurchaseRow: (row: TableRow) => boolean;
   columnIndexes: ColumnIndexes;
   columnCount: number;
   isLoneDotDecimal: boolean;
@@ -16,16 +17,19 @@ export interface Table {
 }
 
 export function getCell(row: TableRow, columnIndex: number | undefined): string {
-  return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
+  return columnIndex === undefined ? '' : (row[columnIndex] ?? '');
+}
+
+export function getColumnCells({ rows, columnIndexes }: Table, field: ImportField): string[] {
+  return rows.map((row) => getCell(row, columnIndexes[field]));
 }
 
 /**
- * Returns the cell that an unquoted delimiter, as in `1,5`, added to `row`, or null. Blank cells
- * beyond the header are allowed unless the row has what may be a split number.
+ * Returns the cell that an unquoted delimiter, as in `1,5`, added to `row`, which is longer than
+ * the header. Returns null if the surplus cells are blank and no number may have been split.
  */
 export function findExtraCell(row: TableRow, table: Table): string | null {
-  if (row.cells.length <= table.columnCount) return null;
-  const cell = row.cells.slice(table.columnCount).find((text) => text.trim() !== '');
+  const cell = row.slice(table.columnCount).find((text) => text.trim() !== '');
   return cell ?? findSplitNumberTail(row, table.columnIndexes);
 }
 

@@ -35,7 +35,9 @@ export function createDateParser(getCells: () => string[], currentDate: Calendar
   // Only real dates with the same separator count: `01/13/2025` says nothing about `06.01.2025`.
   const getColumnOrder = memoizeByText((separator): DateOrder => {
     const orders = new Set<DateOrder>();
-    for (const parts of [...new Set(getCells())].map(splitCell)) {
+    const distinctCells = new Set<string>();
+    for (const cell of getCells()) distinctCells.add(cell);
+    for (const parts of [...distinctCells].map(splitCell)) {
       if (parts?.kind !== 'unordered' || parts.separator !== separator) continue;
       const order = getCellOrder(parts);
       if (order === 'ambiguous' || orders.has(order)) continue;

@@ -93,6 +93,6 @@ export function createNumberParser(column: NumberColumn): NumberParser {
   return (cell, assetCode) => {
     const value = isAmbiguous(cell, column) ? null : parseShortDecimal(cell);
     if (value === null) return parseFormattedNumber(cell, assetCode);
-    return negativeValueError !== null && value.isNegative() ? negativeValueError : value;
+    return negativeValueError !== null && value.s === -1 ? negativeValueError : value;
   };
 }

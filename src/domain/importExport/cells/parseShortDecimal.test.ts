@@ -18,6 +18,12 @@ describe('parseShortDecimal', () => {
     );
   });
 
+  it('leaves an earlier result unchanged', () => {
+    const values = ['1.5', '-0.002'].map(parseShortDecimal);
+
+    expect(values.map(String)).toEqual(['1.5', '-0.002']);
+  });
+
   it.each(['99999999999999.99999999999999', '0.00000000000001'])(
     'returns a valid quantity and price for the extreme %s',
     (text) => {

@@ -2,8 +2,10 @@ import { Decimal } from '../../money/decimal';
 
 /** bignumber.js stores a coefficient as base 1e14 limbs, aligned at the decimal point. */
 const LIMB_BASE = 1e14;
-const LIMB_DIGIT_COUNT = 14;
 const ZERO_CODE = '0'.charCodeAt(0);
+
+/** Reused by every call, because the constructor copies its argument. */
+const parts = { s: 1, e: 0, c: [0], _isBigNumber: true };
 
 /**
  * Parses a non-zero, ungrouped number with at most 14 digits on each side of a decimal dot or
@@ -35,8 +37,19 @@ export function parseShortDecimal(text: string): Decimal | null {
   const leadingLimb = integerLimb || fractionLimb;
   if (leadingLimb === 0) return null;
 
-  let exponent = integerLimb > 0 ? 0 : -LIMB_DIGIT_COUNT;
-  for (let power = 10; power <= leadingLimb; power *= 10) exponent += 1;
-  const limbs = integerLimb > 0 && fractionLimb > 0 ? [integerLimb, fractionLimb] : [leadingLimb];
-  return new Decimal({ s: sign, e: exponent, c: limbs, _isBigNumber: true });
+  parts.s = sign;
+  parts.e = getExponent(integerLimb, fractionLimb);
+  parts.c = integerLimb > 0 && fractionLimb > 0 ? [integerLimb, fractionLimb] : [leadingLimb];
+  return new Decimal(parts);
+}
+
+/** Returns the power of ten of the first significant digit. One limb must be positive. */
+function getExponent(integerLimb: number, fractionLimb: number): number {
+  let exponent = -1;
+  if (integerLimb > 0) {
+    for (let power = 1; power <= integerLimb; power *= 10) exponent += 1;
+  } else {
+    for (let power = LIMB_BASE / 10; power > fractionLimb; power /= 10) exponent -= 1;
+  }
+  return exponent;
 }
