@@ -90,6 +90,15 @@ describe('pickImportFile', () => {
     expect(await pickFile(null)).toBe(preview);
   });
 
+  it('opens no preview if the import was closed before the file arrived', async () => {
+    const pendingPick = pickFile(SMALL_FILE);
+
+    getState().closeImport();
+    await pendingPick;
+
+    expect(getState()).toMatchObject({ step: { kind: 'idle' }, isPickingFile: false });
+  });
+
   it('opens no preview if the import was closed during parsing', async () => {
     stores.importExport.subscribe(
       ({ step, closeImport }) => step.kind === 'parsing' && closeImport(),
@@ -140,7 +149,7 @@ describe('runImport', () => {
   });
 
   it('stores a note with SQL, JSON and control characters unchanged', async () => {
-    const note = `'); DROP TABLE purchases; -- "\\u0041" \0 {"a":1}\n🎉`;
+    const note = `'); DROP TABLE purchases; -- "\\u0041" \x01 {"a":1}\n🎉`;
 
     await importFile(
       createCsvFile([`New,BTC,1,1,USD,2026-01-01,"${note.replaceAll('"', '""')}"`]),

@@ -30,6 +30,7 @@ export function createImportExportStore(
   { analytics, assets, entitlement, portfolios, settings }: Dependencies,
 ): ImportExportStore {
   const { clock, fileTransfer, idGenerator } = services;
+  let pickController: AbortController | undefined;
   let writeController: AbortController | undefined;
 
   async function loadCurrentPortfolios(): Promise<PortfolioWithPurchases[]> {
@@ -85,9 +86,13 @@ export function createImportExportStore(
     },
 
     async pickImportFile() {
+      pickController = new AbortController();
+      const { signal } = pickController;
       set({ isPickingFile: true });
       const result = await fileTransfer.pickFile(MAX_IMPORT_BYTE_COUNT).catch(() => null);
       set({ isPickingFile: false });
+      // A cloud file may arrive after its screen has closed. Later edits would outdate its plan.
+      if (signal.aborted) return;
       if (result === null) return set({ step: READ_FAILED_STEP });
       if (result.kind === 'cancelled') return;
       await openPreview(result.name, () =>
@@ -125,6 +130,7 @@ export function createImportExportStore(
     cancelWrite: () => writeController?.abort(),
 
     closeImport() {
+      pickController?.abort();
       get().cancelWrite();
       set({ step: { kind: 'idle' } });
     },
