@@ -23,6 +23,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.3}
         value={query}
         onChangeText={onChange}
       />
