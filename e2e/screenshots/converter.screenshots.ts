@@ -9,11 +9,16 @@ const MANY_ROWS = {
   sourceCode: 'MXN',
 };
 
+async function waitForTrend(app) {
+  await app.page.getByText(app.t('costTools.pair.trend.loading')).waitFor({ state: 'hidden' });
+}
+
 for (const layout of ['modern', 'classic']) {
   test(`${layout} layout`, async ({ app, t, captureScreen }) => {
     await app.launchApp({ settings: { layout } });
     await app.waitForRates();
     await app.pressKeys('100+50');
+    await waitForTrend(app);
     await captureScreen(layout);
 
     await app.pressButton(t('converter.row.options', { code: 'MXN' }));
@@ -26,6 +31,7 @@ for (const layout of ['modern', 'classic']) {
     await app.pressKeys('C1250');
     await app.setControls(OFFLINE_TWO_DAYS);
     await app.enterForeground();
+    await waitForTrend(app);
     await captureScreen(`${layout}-offline`);
 
     await app.pressKeys('÷0');

@@ -28,12 +28,12 @@ export function RateAge({ assetCodes }: { assetCodes: readonly string[] }): Reac
   return (
     <Touchable
       accessibilityHint={t('converter.rates.refreshHint')}
-      style={tw`flex-1 justify-center`}
+      style={tw`flex-1 items-start justify-center py-0.75`}
       onPress={requestRefresh}
     >
       {staleCause && !isRefreshing ? (
         <View
-          style={tw`flex-row items-center gap-2 rounded-field bg-accentBackground px-2.5 py-0.5`}
+          style={tw`max-w-full flex-row items-center gap-2 rounded-field bg-accentBackground px-2.5 py-0.5`}
         >
           <Icon name={ICON_BY_STALE_CAUSE[staleCause]} size={18} color="accent" />
           <Text
@@ -41,15 +41,15 @@ export function RateAge({ assetCodes }: { assetCodes: readonly string[] }): Reac
             variant="captionStrong"
             color="accent"
             maxFontSizeMultiplier={1.4}
-            style={tw`flex-1`}
+            style={tw`shrink`}
           >
             {`${t(`converter.rates.stale.${staleCause}`)}\n${status.ageText}`}
           </Text>
         </View>
       ) : (
-        <View style={tw`flex-row items-center gap-1.5`}>
+        <View style={tw`max-w-full flex-row items-center gap-1.5`}>
           <Icon name="time-outline" size={16} color="onBrand" />
-          <Text variant="label" color="onBrand" maxFontSizeMultiplier={1.4} style={tw`flex-1`}>
+          <Text variant="label" color="onBrand" maxFontSizeMultiplier={1.4} style={tw`shrink`}>
             {status && !isRefreshing ? status.ageText : t('converter.rates.loading')}
           </Text>
         </View>

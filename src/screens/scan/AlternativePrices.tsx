@@ -23,7 +23,7 @@ export function AlternativePrices({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={tw`-mr-4 flex-1`}
+      style={tw`-mr-4 grow-0`}
       contentContainerStyle={tw`grow justify-end gap-1.5 pr-4`}
     >
       {listAlternatives(candidates, selectedCandidate).map((candidate, index) => {

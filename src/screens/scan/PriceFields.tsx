@@ -28,7 +28,7 @@ export function PriceFields({ editor }: { editor: PriceEditor }): ReactNode {
         prefix={<Icon name="pencil" size={16} color="textSecondary" />}
         enterKeyHint="done"
         containerStyle={tw`flex-1`}
-        style={{ fontFamily, fontSize, textAlign: 'right' }}
+        style={[tw`py-0 text-right`, { fontFamily, fontSize }]}
         onChangeText={editor.setAmountText}
       />
       {isPickerOpen && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useBackButton } from '../../components/useBackButton';
 import { useStoreActions } from '../../providers/stores';
 import { useTheme } from '../../providers/theme';
+import { useIsLargeText } from '../../providers/useIsLargeText';
 import { AlternativePrices } from './AlternativePrices';
 import { ConvertedPrice } from './ConvertedPrice';
 import { PriceFields } from './PriceFields';
@@ -14,6 +15,7 @@ import { useTargetCode } from './useTargetCode';
 
 export function ResultPanel(selection: PriceSelection): ReactNode {
   const { tw } = useTheme();
+  const isRow = !useIsLargeText();
   const { resetScan } = useStoreActions('scan');
   const editor = usePriceEditor(selection.selectedCandidate);
   const targetCode = useTargetCode(editor.currencyCode);
@@ -24,9 +26,11 @@ export function ResultPanel(selection: PriceSelection): ReactNode {
     <>
       <View style={tw`gap-0.5`}>
         <PriceFields editor={editor} />
-        <View style={tw`flex-row gap-4`}>
+        <View style={isRow ? tw`flex-row gap-4` : tw`mt-2 flex-col-reverse`}>
           <TargetCurrencyButton code={targetCode} />
-          <AlternativePrices {...selection} />
+          <View style={isRow && tw`flex-1`}>
+            <AlternativePrices {...selection} />
+          </View>
         </View>
         <ConvertedPrice {...conversion} />
       </View>
