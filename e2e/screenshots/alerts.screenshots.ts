@@ -81,6 +81,9 @@ test('editor', async ({ app, page, t, captureScreen }) => {
   await app.pressButton(t('alerts.editor.newTitle'));
   await page.getByText(t('alerts.editor.targetLine', { value: '18' })).waitFor();
   await captureScreen('editor-once');
+  await page.getByRole('button', { name: `${t('alerts.editor.direction')}:` }).click();
+  await captureScreen('editor-direction');
+  await page.getByRole('radio', { name: t('alerts.directionHints.above') }).click();
   await page.getByLabel(t('alerts.editor.target'), { exact: true }).fill('0');
   await app.pressButton(t('alerts.editor.save'));
   await captureScreen('editor-invalid');

@@ -10,6 +10,15 @@ import { createTestStores } from '../../test/createTestStores';
 import { CURRENT_TIME } from '../../test/factories';
 
 describe('saveAlert', () => {
+  it('creates one alert from two simultaneous calls with the same new id', async () => {
+    const { saveAndSync, getAlerts, services } = await createAlertHarness();
+    const id = services.idGenerator.createUuid();
+
+    await Promise.all([saveAndSync(createOnceRule(), id), saveAndSync(createOnceRule(), id)]);
+
+    expect(getAlerts()).toMatchObject([{ id }]);
+  });
+
   it.each([
     ['once', createOnceRule('0.000012345678901234')],
     ['percent', createPercentRule('2.5')],

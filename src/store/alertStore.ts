@@ -17,7 +17,7 @@ interface AlertState extends Pick<AlertSync, 'syncAlerts' | 'runBetweenSyncs'> {
   alerts: Alert[];
   /** The firings to announce in the app. Each appears once, however often it is delivered. */
   notifications: AlertNotification[];
-  /** Creates an alert, or replaces the rule of `id`, and activates it. Resolves to its id. */
+  /** Creates the alert `id` or replaces its rule, and activates it. Resolves to `id`. */
   saveAlert(rule: AlertRule, id?: string): Promise<string>;
   resumeAlert(id: string): Promise<void>;
   pauseAlert(id: string): Promise<void>;
@@ -32,6 +32,14 @@ export type AlertStore = StoreApi<AlertState>;
 
 function listVisibleAlerts(alerts: Alert[]): Alert[] {
   return alerts.filter(({ pendingChange }) => pendingChange !== 'delete').reverse();
+}
+
+function addMissingAlert(alerts: Alert[], alert: Alert): Alert[] {
+  if (alerts.some(({ id }) => id === alert.id)) return alerts;
+  if (listVisibleAlerts(alerts).length >= MAX_ALERT_COUNT) {
+    throw new Error(`alert limit is reached: limit=${MAX_ALERT_COUNT}`);
+  }
+  return [...alerts, alert];
 }
 
 export function createAlertStore(
@@ -57,16 +65,6 @@ export function createAlertStore(
     return registration.findPushError(await push.requestPermission());
   }
 
-  async function addAlert(alert: Alert): Promise<void> {
-    await collection.updateAlerts((alerts) => {
-      if (listVisibleAlerts(alerts).length >= MAX_ALERT_COUNT) {
-        throw new Error(`alert limit is reached: limit=${MAX_ALERT_COUNT}`);
-      }
-      return [...alerts, alert];
-    });
-    void sync.syncAlerts();
-  }
-
   async function changeAlert(id: string, transform: (alert: Alert) => Alert): Promise<void> {
     await collection.updateAlert(id, (alert) =>
       alert.pendingChange === 'delete' ? alert : transform(alert),
@@ -80,12 +78,16 @@ export function createAlertStore(
     syncAlerts: sync.syncAlerts,
     runBetweenSyncs: sync.runBetweenSyncs,
 
-    async saveAlert(rule, existingId) {
+    async saveAlert(rule, id = idGenerator.createUuid()) {
       const pushError = await requestPush();
-      const id = existingId ?? idGenerator.createUuid();
-      if (existingId)
-        await changeAlert(id, (alert) => activateAlert({ ...alert, rule }, pushError));
-      else await addAlert(activateAlert(createAlert(id, rule), pushError));
+      await collection.updateAlerts((alerts) =>
+        addMissingAlert(alerts, createAlert(id, rule)).map((alert) =>
+          alert.id === id && alert.pendingChange !== 'delete'
+            ? activateAlert({ ...alert, rule }, pushError)
+            : alert,
+        ),
+      );
+      void sync.syncAlerts();
       analytics.getState().trackEvent('alert_saved');
       return id;
     },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssetIcon } from '../../components/AssetIcon';
@@ -15,7 +15,12 @@ import { AlertStatusRow } from './AlertStatusRow';
 import { useAlertActions } from './useAlertActions';
 import { formatPair, useRuleText } from './useRuleText';
 
-export function AlertCard({ alert, onOpenMenu }: { alert: Alert; onOpenMenu(): void }): ReactNode {
+interface AlertCardProps {
+  alert: Alert;
+  onOpenMenu(alert: Alert): void;
+}
+
+export const AlertCard = memo(function AlertCard({ alert, onOpenMenu }: AlertCardProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { editAlert, toggleAlert } = useAlertActions();
@@ -31,8 +36,8 @@ export function AlertCard({ alert, onOpenMenu }: { alert: Alert; onOpenMenu(): v
         <Touchable
           aria-label={isLocked ? `${label}, ${t('common.premium')}` : label}
           style={tw`flex-1 flex-row items-center gap-2.5 py-3.5 pl-4 ${isLocked ? 'pr-4' : ''}`}
-          onPress={isLocked ? onOpenMenu : () => editAlert(alert)}
-          onLongPress={onOpenMenu}
+          onPress={() => (isLocked ? onOpenMenu(alert) : editAlert(alert))}
+          onLongPress={() => onOpenMenu(alert)}
         >
           <View style={tw`flex-row items-center`}>
             <AssetIcon code={rule.base} size={32} />
@@ -65,4 +70,4 @@ export function AlertCard({ alert, onOpenMenu }: { alert: Alert; onOpenMenu(): v
       </View>
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { RateRefreshControl } from '../../components/RateRefreshControl';
@@ -15,6 +15,8 @@ import { DeleteAlertSheet } from './DeleteAlertSheet';
 import { useAlertActions } from './useAlertActions';
 import { formatPair } from './useRuleText';
 
+const RENDERED_VIEWPORT_COUNT = 5;
+
 export function AlertList({ alerts }: { alerts: Alert[] }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
@@ -23,17 +25,17 @@ export function AlertList({ alerts }: { alerts: Alert[] }): ReactNode {
   const [sheet, setSheet] = useState<{ kind: 'menu' | 'delete'; alert: Alert } | null>(null);
   const assetCodes = alerts.flatMap(({ rule }) => [rule.base, rule.quote]);
   const rateStatus = useRateStatus(assetCodes);
+  const openMenu = useCallback((alert: Alert) => setSheet({ kind: 'menu', alert }), []);
   const closeSheet = (): void => setSheet(null);
 
   return (
     <>
       <FlatList
         data={alerts}
+        windowSize={RENDERED_VIEWPORT_COUNT}
         contentContainerStyle={tw`w-full max-w-content gap-3 self-center p-4`}
         refreshControl={<RateRefreshControl />}
-        renderItem={({ item }) => (
-          <AlertCard alert={item} onOpenMenu={() => setSheet({ kind: 'menu', alert: item })} />
-        )}
+        renderItem={({ item }) => <AlertCard alert={item} onOpenMenu={openMenu} />}
         ListHeaderComponent={
           rateStatus?.staleCause ? <StaleRatesBanner assetCodes={assetCodes} /> : null
         }

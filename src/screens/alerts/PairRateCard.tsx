@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -14,7 +14,9 @@ import { useTier } from '../../providers/selectors';
 import { useTheme } from '../../providers/theme';
 import { useRuleText } from './useRuleText';
 
-const CHART_HEIGHT = 130;
+const MIN_CHART_HEIGHT = 130;
+/** The height of everything else in the editor. The chart fills what a taller window leaves. */
+const FORM_HEIGHT = 714;
 
 interface PairRateCardProps {
   pair: Pair;
@@ -30,6 +32,7 @@ export function PairRateCard({ pair, rule, rate }: PairRateCardProps): ReactNode
   const { formatTarget } = useRuleText();
   const { base, quote } = pair;
   const rateStatus = useRateStatus([base, quote]);
+  const { height: windowHeight } = useWindowDimensions();
   const tier = useTier();
   if (findLockedCode(pair, tier)) return null;
 
@@ -54,7 +57,7 @@ export function PairRateCard({ pair, rule, rate }: PairRateCardProps): ReactNode
         quoteCode={quote}
         range="1M"
         referenceLine={referenceLine}
-        height={CHART_HEIGHT}
+        height={Math.max(MIN_CHART_HEIGHT, windowHeight - FORM_HEIGHT)}
       />
     </Card>
   );

@@ -5,6 +5,7 @@ import { type Alert, MAX_ALERT_COUNT } from '../../domain/alerts/alert';
 import { type AlertRule, findLockedCode, selectDefaultPair } from '../../domain/alerts/alertRule';
 import { type StackParams, useAppNavigation } from '../../providers/navigation';
 import { useTier } from '../../providers/selectors';
+import { useServices } from '../../providers/services';
 import { useStoreActions, useStoreState } from '../../providers/stores';
 import { useOpenPaywall } from '../../providers/useOpenPaywall';
 import { useAlertActions } from './useAlertActions';
@@ -24,6 +25,7 @@ export function useAlertEditor({ alertId, base, quote }: StackParams['AlertEdito
   const navigation = useAppNavigation();
   const openPaywall = useOpenPaywall();
   const tier = useTier();
+  const { idGenerator } = useServices();
   const { saveAlert } = useStoreActions('alerts');
   const { reportActivation } = useAlertActions();
   const { sourceCode, rowCodes } = useStoreState('converter', (state) => state.converter);
@@ -33,6 +35,8 @@ export function useAlertEditor({ alertId, base, quote }: StackParams['AlertEdito
     alert?.rule,
     selectDefaultPair([base, quote, sourceCode, ...rowCodes], tier),
   );
+  // One id for the editor's lifetime, so that a double tap on Save creates one alert.
+  const [savedId] = useState(() => alertId ?? idGenerator.createUuid());
   const [isSaved, setIsSaved] = useState(false);
   const [saveError, setSaveError] = useState<string | null>(null);
   const isDeleted = alertId !== undefined && !alert;
@@ -48,9 +52,9 @@ export function useAlertEditor({ alertId, base, quote }: StackParams['AlertEdito
       return setSaveError(t('alerts.syncErrors.limitReached', { limit: MAX_ALERT_COUNT }));
     }
     try {
-      const id = await saveAlert(rule, alertId);
+      await saveAlert(rule, savedId);
       showToast(t('alerts.toast.saved'));
-      void reportActivation(id);
+      void reportActivation(savedId);
       setIsSaved(true);
     } catch {
       setSaveError(t('common.saveFailed'));

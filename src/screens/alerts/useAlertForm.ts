@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import {
   type AlertFormError,
   alertFormSchema,
@@ -65,6 +66,7 @@ export function useAlertForm(storedRule: AlertRule | undefined, defaultPair: Pai
     },
     getFieldError: (name) =>
       errors[name] && t(`alerts.editor.errors.${errors[name].message as AlertFormError}`),
-    submitRule: (onValid) => handleSubmit(onValid)(),
+    // On a small phone, the keyboard covers the error below the field.
+    submitRule: (onValid) => handleSubmit(onValid, () => Keyboard.dismiss())(),
   };
 }
