@@ -43,7 +43,13 @@ export function PickerColumn({
 
   return (
     <View style={tw`w-24 items-stretch`}>
-      <Text aria-hidden variant="label" color="textSecondary" style={tw`text-center`}>
+      <Text
+        aria-hidden
+        variant="label"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.4}
+        style={tw`text-center`}
+      >
         {TITLES_BY_LABEL[label][language]}
       </Text>
       <IconButton

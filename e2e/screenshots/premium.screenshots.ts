@@ -59,11 +59,11 @@ test('purchase, then lapse', async ({ app, page, t, captureScreen }) => {
   await captureScreen('unlocked-plan');
   await app.pressButton(t('common.close'));
 
-  await app.setControls({ serverConnection: { mode: 'fail' }, clock: { offsetHours: 8 * 24 } });
+  await app.setControls({ networkMonitor: { isOnline: false }, clock: { offsetHours: 8 * 24 } });
   await app.enterForeground();
   await captureScreen('unverified-settings');
 
-  await app.setControls({ serverConnection: { mode: 'real' }, clock: { offsetHours: 0 } });
+  await app.setControls({ clock: { offsetHours: 0 }, networkMonitor: { isOnline: true } });
   await app.setControls(LAPSE_CONTROLS);
   await page.getByText(t('premium.status.ended')).waitFor();
   await captureScreen('lapsed-settings');
