@@ -44,7 +44,7 @@ function suspendDatabase(page, messageCount) {
   }, messageCount);
 }
 
-test('import, replace and undo', async ({ app, t, captureScreen }) => {
+test('import, replace and undo', async ({ app, page, t, captureScreen }) => {
   await openImportExport(app, { setupSql });
   await captureScreen('01-overview');
   await pickFile(app, FILE_WITH_ERRORS);
@@ -58,6 +58,10 @@ test('import, replace and undo', async ({ app, t, captureScreen }) => {
   await captureScreen('04-imported');
   await app.pressButton(t('importExport.undo.action'));
   await captureScreen('05-undo-confirmation');
+  await app.pressButton(t('common.close'));
+  await pickFile(app, FILE_WITH_ERRORS);
+  await page.getByText(t('importExport.write.nothingNew')).waitFor();
+  await captureScreen('17-nothing-new');
 });
 
 test('notices and failures', async ({ app, page, t, captureScreen }) => {

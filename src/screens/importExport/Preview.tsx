@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ImportPreview } from '../../domain/importExport/createImportPreview';
 import type { ImportMode } from '../../domain/importExport/planImport';
 import { useTier } from '../../providers/selectors';
@@ -12,7 +13,7 @@ import { PreviewFooter } from './PreviewFooter';
 import { RowCountTiles } from './RowCountTiles';
 import { RowListSheet } from './RowListSheet';
 import { RowSampleCard } from './RowSampleCard';
-import { getRowGroups, type RowGroupName } from './rowGroups';
+import { getRowGroups, ROW_GROUP_NAMES, type RowGroupName } from './rowGroups';
 import { truncateText } from './truncateText';
 
 const MAX_COLUMN_LIST_LENGTH = 160;
@@ -29,6 +30,10 @@ export function Preview({ preview }: { preview: ImportPreview }): ReactNode {
   const validGroupName = groups.ready.rowCount > 0 ? 'ready' : 'alreadySaved';
   const rows = t('importExport.preview.rowCount', { count: preview.rowCount });
   const summary = t('importExport.preview.summary', { rows, count: preview.portfolioCount });
+  const groupCounts = ROW_GROUP_NAMES.map(
+    (name) => `${t(`importExport.preview.groups.${name}`)}: ${groups[name].rowCount}`,
+  );
+  useAnnouncement(groupCounts.join('. '));
 
   return (
     <>

@@ -46,6 +46,11 @@ export function PreviewFooter({ preview, mode, onChangeMode }: PreviewFooterProp
   const unit = insertedCount > 0 ? 'purchases' : 'portfolios';
   const count = insertedCount > 0 ? insertedCount : plan.changes.length;
 
+  function changeMode(value: ImportMode): void {
+    setHasFailed(false);
+    onChangeMode(value);
+  }
+
   async function startImport(): Promise<void> {
     const result = await runImport(preview, mode);
     setHasFailed(result === 'failed');
@@ -55,16 +60,19 @@ export function PreviewFooter({ preview, mode, onChangeMode }: PreviewFooterProp
 
   return (
     <ScreenFooter>
-      {hasFailed && <Banner tone="error" message={t('importExport.write.failed')} />}
       <SegmentedControl
         label={t('importExport.mode.label')}
         options={MODES.map((value) => ({ value, label: t(`importExport.mode.${value}`) }))}
         value={mode}
-        onChange={onChangeMode}
+        onChange={changeMode}
       />
-      <Text variant="caption" color="textSecondary" style={tw`text-center`}>
-        {t(`importExport.mode.hints.${mode}`)}
-      </Text>
+      {hasFailed ? (
+        <Banner tone="error" message={t('importExport.write.failed')} />
+      ) : (
+        <Text variant="caption" color="textSecondary" style={tw`text-center`}>
+          {t(`importExport.mode.hints.${mode}`)}
+        </Text>
+      )}
       <Button
         title={
           count > 0

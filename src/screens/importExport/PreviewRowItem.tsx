@@ -8,8 +8,14 @@ import { Text } from '../../components/Text';
 import type { FileFormat, ImportRow, RejectedRow } from '../../domain/importExport/importTypes';
 import { useFormatter } from '../../providers/formatter';
 import { useTheme } from '../../providers/theme';
+import { useIsLargeText } from '../../providers/useIsLargeText';
 import { describeRejectedRow } from './errorText';
 import type { PreviewRow } from './rowGroups';
+
+/** With more characters on one line, a quantity and a price shrink below a legible size. */
+const MAX_LINE_LENGTH = 28;
+/** The width of a quantity's character relative to a price's. */
+const QUANTITY_WIDTH_RATIO = 1.2;
 
 export function PreviewRowItem({
   row,
@@ -50,26 +56,47 @@ function RejectedRowContent({ row, format }: { row: RejectedRow; format: FileFor
 }
 
 function ValidRowContent({ row }: { row: ImportRow }): ReactNode {
-  const { t } = useTranslation();
   const { tw } = useTheme();
-  const { formatDate, formatQuantity, formatUnitPrice } = useFormatter();
-  const price = formatUnitPrice(row.unitPrice, row.priceCurrency);
+  const { formatDate } = useFormatter();
   return (
     <>
       <AssetIcon code={row.assetCode} size={28} />
       <View style={tw`flex-1`}>
-        <View style={tw`flex-row items-center gap-2`}>
-          <AmountText variant="bodyStrong" style={tw`flex-1`}>
-            {`${formatQuantity(row.quantity)} ${row.assetCode}`}
-          </AmountText>
-          <AmountText variant="detail" color="textSecondary" align="right" style={tw`w-2/5`}>
-            {t('importExport.preview.unitPrice', { price })}
-          </AmountText>
-        </View>
+        <QuantityAndPrice row={row} />
         <Text variant="detail" color="textSecondary">
           {`${formatDate(row.date)} · ${row.portfolioName}`}
         </Text>
       </View>
     </>
+  );
+}
+
+function QuantityAndPrice({ row }: { row: ImportRow }): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { formatQuantity, formatUnitPrice } = useFormatter();
+  const quantity = `${formatQuantity(row.quantity)} ${row.assetCode}`;
+  const price = t('importExport.preview.unitPrice', {
+    price: formatUnitPrice(row.unitPrice, row.priceCurrency),
+  });
+  const isOneLine = !useIsLargeText() && quantity.length + price.length <= MAX_LINE_LENGTH;
+
+  return (
+    <View style={isOneLine && tw`flex-row items-center gap-2`}>
+      <AmountText
+        variant="bodyStrong"
+        style={isOneLine && { flex: quantity.length * QUANTITY_WIDTH_RATIO }}
+      >
+        {quantity}
+      </AmountText>
+      <AmountText
+        variant="detail"
+        color="textSecondary"
+        align={isOneLine ? 'right' : 'left'}
+        style={isOneLine && { flex: price.length }}
+      >
+        {price}
+      </AmountText>
+    </View>
   );
 }
