@@ -44,7 +44,7 @@ export async function createTestServices({
     deviceLocale: { getPreferences: () => localePreferences },
     haptics: { playTick: jest.fn() },
     idGenerator: { createUuid: () => randomUUID() },
-    links: { openUrl: jest.fn(), openSystemSettings: jest.fn() },
+    links: { openUrl: jest.fn(async () => {}), openSystemSettings: jest.fn() },
     secureStorage: createMemorySecureStorage(),
     serverConnection: createFakeApi(fakes),
   };
