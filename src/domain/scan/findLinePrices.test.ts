@@ -59,3 +59,10 @@ it.each(['450p', '1080 p', '1080p.', '1080р'])('reads %j as rubles', (text) => 
 it.each(['12.99K', '12.99B'])('reads the letter in %j as a tax flag', (text) => {
   expect(findLinePrices(text).map(({ amount }) => amount.toFixed())).toEqual(['12.99']);
 });
+
+it.each(['hasta el 15.01 12.99', 'до 15.01 12.99', '08.01 - 15.01 12.99'])(
+  'reads only the price beside the dates in %j',
+  (text) => {
+    expect(findLinePrices(text).map(({ amount }) => amount.toFixed())).toEqual(['12.99']);
+  },
+);

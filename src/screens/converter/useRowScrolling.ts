@@ -20,6 +20,8 @@ export function useRowScrolling(rowCount: number): RowScrolling {
       },
       onLayout({ nativeEvent }) {
         metrics.current.viewportHeight = nativeEvent.layout.height;
+        // When the viewport ends between two rows, nothing else shows that more follow.
+        scrollView.current?.flashScrollIndicators();
       },
       onContentSizeChange() {
         if (rowCount > metrics.current.rowCount) scrollView.current?.scrollToEnd();

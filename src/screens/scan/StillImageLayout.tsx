@@ -76,7 +76,6 @@ export function StillImageLayout({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            style={tw`grow-0`}
             contentContainerStyle={tw`gap-3 p-4`}
           >
             {children}
