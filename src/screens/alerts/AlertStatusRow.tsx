@@ -40,7 +40,7 @@ export function AlertStatusRow({ alert }: { alert: Alert }): ReactNode {
             {t(`alerts.status.${label}`)}
           </Text>
         </View>
-        {action && <TextLink {...action} style={tw`shrink items-end`} />}
+        {action && <TextLink {...action} style={tw`shrink items-end py-3`} />}
         {detail && (
           <Text variant="detail" color="textSecondary" style={tw`shrink py-3`}>
             {detail}

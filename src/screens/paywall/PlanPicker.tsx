@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { RadioCard } from '../../components/RadioCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -13,6 +14,9 @@ import {
 import { useFormatter } from '../../providers/formatter';
 import { useTheme } from '../../providers/theme';
 
+/** With larger text, a long price beside the title would break the title's words. */
+const PRICE_COLUMN_MAX_FONT_SCALE = 1.3;
+
 interface PlanPickerProps {
   plans: Plan[];
   selectedPlan: Plan;
@@ -23,6 +27,7 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { formatMoney } = useFormatter();
+  const isPriceInTitle = useWindowDimensions().fontScale > PRICE_COLUMN_MAX_FONT_SCALE;
   const kinds = [...new Set(plans.map((plan) => plan.kind))];
 
   function selectKind(kind: PlanKind): void {
@@ -49,18 +54,15 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
       {plans
         .filter((plan) => plan.kind === selectedPlan.kind)
         .map((plan) => {
+          const periodName = t(`premium.periods.${plan.period}`);
           const percentage = getSavingPercentage(plan, plans);
           return (
             <RadioCard
               key={plan.id}
-              title={t(`premium.periods.${plan.period}`)}
+              title={isPriceInTitle ? `${periodName}: ${plan.displayPrice}` : periodName}
               description={describePlan(plan)}
               badge={percentage !== null && <Badge title={t('premium.saving', { percentage })} />}
-              accessory={
-                <Text variant="bodyStrong" maxFontSizeMultiplier={1.2}>
-                  {plan.displayPrice}
-                </Text>
-              }
+              accessory={!isPriceInTitle && <Text variant="bodyStrong">{plan.displayPrice}</Text>}
               isSelected={plan.id === selectedPlan.id}
               onPress={() => onSelect(plan)}
             />
