@@ -149,6 +149,7 @@ describe('Sparkline', () => {
   it.each([
     [[1, 2], 'gain'],
     [[2, 1], 'loss'],
+    [[100, 99.999], 'textSecondary'],
   ])('draws %j in the %s colour', async (values, colorName) => {
     await renderChart(<Sparkline points={createDailyPoints('2027-01-01', values)} />);
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
+import { PERCENTAGE_DECIMALS } from '../../domain/history/formatChange';
 import type { ChartPoint } from '../../domain/history/timeSeries';
 import { useTheme } from '../../providers/theme';
 
@@ -7,10 +8,15 @@ export const LINE_WIDTH = 2;
 const DOT_RADIUS = 4;
 /** The space that a `TrendDot` needs around the line. */
 export const DOT_MARGIN = DOT_RADIUS + LINE_WIDTH;
+/** A smaller relative change is shown as 0.00%. */
+const MIN_TREND_RATIO = (0.5 * 10 ** -PERCENTAGE_DECIMALS) / 100;
 
 export function useTrendColor(points: readonly ChartPoint[]): string {
   const { colors } = useTheme();
-  return points[points.length - 1]!.value < points[0]!.value ? colors.loss : colors.gain;
+  const startValue = points[0]!.value;
+  const change = points[points.length - 1]!.value - startValue;
+  if (Math.abs(change) <= startValue * MIN_TREND_RATIO) return colors.textSecondary;
+  return change < 0 ? colors.loss : colors.gain;
 }
 
 /** Defines the fill below a line, which a shape takes as `url(#<id>)`. */

@@ -4,7 +4,7 @@ import { formatMoney, formatPercent, getDisplayDecimals } from '../money/formatA
 import type { NumberFormat } from '../money/numberFormat';
 import type { Change } from './change';
 
-const PERCENTAGE_DECIMALS = 2;
+export const PERCENTAGE_DECIMALS = 2;
 const APPROXIMATION_PREFIX = '≈\u00a0';
 
 export interface FormattedChange {

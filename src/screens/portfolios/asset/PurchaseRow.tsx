@@ -9,7 +9,6 @@ import type { Purchase } from '../../../domain/portfolio/purchase';
 import { useFormatter } from '../../../providers/formatter';
 import { useAppNavigation } from '../../../providers/navigation';
 import { useTheme } from '../../../providers/theme';
-import { MoneyText } from '../MoneyText';
 import { RecordRow } from '../RecordRow';
 import { useFormatUnits } from '../useFormatUnits';
 
@@ -36,14 +35,7 @@ export function PurchaseRow({ purchase }: { purchase: Purchase }): ReactNode {
         </View>
       }
       title={formatUnits(purchase.quantity, purchase.assetCode)}
-      amount={
-        <MoneyText
-          variant="bodyStrong"
-          align="right"
-          value={getPurchaseTotal(purchase)}
-          currencyCode={priceCurrency}
-        />
-      }
+      amount={{ value: getPurchaseTotal(purchase), currencyCode: priceCurrency }}
       subtitle={t(`portfolios.asset.${side}`, { date: formatDate(purchase.date) })}
       subtitleFigure={
         <Text variant="detail" color="textSecondary">

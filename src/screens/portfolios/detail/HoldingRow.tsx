@@ -8,7 +8,6 @@ import { useFormatter } from '../../../providers/formatter';
 import { useOpenPaywall } from '../../../providers/useOpenPaywall';
 import { ChangeFigure } from '../ChangeFigure';
 import { LastCloseNote } from '../LastCloseNote';
-import { MoneyText } from '../MoneyText';
 import { RecordRow } from '../RecordRow';
 import { useFormatUnits } from '../useFormatUnits';
 import type { Valuation } from '../useValuation';
@@ -32,9 +31,7 @@ export function HoldingRow({ holding, valuation, onPress }: HoldingRowProps): Re
     <RecordRow
       icon={<AssetIcon code={assetCode} />}
       title={formatAssetName(assetCode)}
-      amount={
-        <MoneyText variant="bodyStrong" align="right" value={value} currencyCode={currencyCode} />
-      }
+      amount={{ value, currencyCode }}
       subtitle={
         avgPrice
           ? t('portfolios.detail.quantityAtPrice', {
