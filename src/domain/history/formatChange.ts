@@ -5,9 +5,9 @@ import type { NumberFormat } from '../money/numberFormat';
 import type { Change } from './change';
 
 export const PERCENTAGE_DECIMALS = 2;
-const APPROXIMATION_PREFIX = '≈\u00a0';
 
 export interface FormattedChange {
+  /** Prices and closes are stored rounded, so a change below every shown digit has none. */
   direction: 'up' | 'down' | 'none';
   /** Has no sign. */
   text: string;
@@ -19,10 +19,9 @@ export function formatPercentageChange(
   format: NumberFormat,
 ): FormattedChange | null {
   if (percentage === null && !amount.isZero()) return null;
-  if (percentage === null || roundsToZero(percentage, PERCENTAGE_DECIMALS)) {
-    return formatNegligibleChange(amount, formatPercent(ZERO, format));
-  }
-  return { direction: getDirection(amount), text: formatPercent(percentage.abs(), format) };
+  const value = percentage ?? ZERO;
+  const direction = roundsToZero(value, PERCENTAGE_DECIMALS) ? 'none' : getDirection(amount);
+  return { direction, text: formatPercent(value.abs(), format) };
 }
 
 /** Formats `change` as `$7,612.40 (18.98%)`, omitting a percentage that rounds to zero. */
@@ -36,14 +35,8 @@ export function formatMoneyChange(
   if (percentage && !roundsToZero(percentage, PERCENTAGE_DECIMALS)) {
     return { direction, text: `${amountText} (${formatPercent(percentage.abs(), format)})` };
   }
-  return roundsToZero(amount, getDisplayDecimals(currency, format))
-    ? formatNegligibleChange(amount, formatMoney(ZERO, currency, format))
-    : { direction, text: amountText };
-}
-
-/** Prices and closes are stored rounded, so a change below every shown digit has no direction. */
-function formatNegligibleChange(amount: Decimal, zeroText: string): FormattedChange {
-  return { direction: 'none', text: amount.isZero() ? zeroText : APPROXIMATION_PREFIX + zeroText };
+  const isNegligible = roundsToZero(amount, getDisplayDecimals(currency, format));
+  return { direction: isNegligible ? 'none' : direction, text: amountText };
 }
 
 function getDirection(amount: Decimal): FormattedChange['direction'] {
