@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { TextField } from '../../src/components/forms/TextField';
-import { PanelChoice, PanelSection, type SectionProps } from './PanelControls';
+import { TextInput } from '../../src/components/forms/TextInput';
+import { useTheme } from '../../src/providers/theme';
+import { PanelChoice, PanelRow, PanelSection, type SectionProps } from './PanelControls';
 
 export function VoiceSection({ services }: SectionProps): ReactNode {
+  const { tw } = useTheme();
   const { controls } = services.speechRecognizer;
   const transcript = useStore(controls, (state) => state.transcript);
   return (
@@ -14,11 +16,14 @@ export function VoiceSection({ services }: SectionProps): ReactNode {
         name="transcript"
         valueByTitle={{ 'Sample amount': null, 'No amount': 'good morning', Silence: '' }}
       />
-      <TextField
-        label="Custom transcript"
-        value={transcript ?? ''}
-        onChangeText={(text) => controls.setState({ transcript: text })}
-      />
+      <PanelRow label="Custom transcript">
+        <TextInput
+          aria-label="Transcript"
+          style={tw`rounded-field bg-surfaceMuted px-3`}
+          value={transcript ?? ''}
+          onChangeText={(text) => controls.setState({ transcript: text })}
+        />
+      </PanelRow>
       <PanelChoice
         label="Microphone permission"
         controls={controls}
