@@ -70,3 +70,18 @@ test('purchase, then lapse', async ({ app, page, t, captureScreen }) => {
   await app.openTab('Converter');
   await captureScreen('lapsed-converter');
 });
+
+test('unconfirmed renewal', async ({ app, page, t, captureScreen }) => {
+  const billing = { subscription: 'active', productId: 'kurso.individual.weekly' };
+  await app.launchApp({ controls: { billing } });
+  await app.openTab('Settings');
+  await page.getByText(t('premium.status.individual')).waitFor();
+
+  await app.setControls({ billing: { subscription: 'none' }, clock: { offsetHours: 3 * 24 } });
+  await Promise.all([page.waitForResponse('**/entitlement/verify'), app.enterForeground()]);
+  await page.getByRole('button', { name: t('premium.status.individual') }).click();
+  await app.setControls({ networkMonitor: { isOnline: false }, clock: { offsetHours: 8 * 24 } });
+  await app.enterForeground();
+  await page.getByText(t('premium.status.renewing')).last().waitFor();
+  await captureScreen('renewing-plan');
+});
