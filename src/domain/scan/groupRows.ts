@@ -6,6 +6,8 @@ const CANDIDATE_SLOPES = Array.from({ length: 25 }, (_, index) => (index - 12) /
 /** Evenly spaced rows also align with their neighbours at a steeper slope, which must lose. */
 const SLOPE_PENALTY = 3;
 const NEIGHBOR_COUNT = 5;
+/** In text heights. */
+const MAX_ALIGNMENT_ERROR = 1 / 3;
 
 /** The offset between the centres of two boxes, in text heights. */
 interface Offset {
@@ -38,14 +40,20 @@ function estimateSlope(boxes: Box[]): number {
   const offsets = getNeighborOffsets(boxes);
   let best = { slope: 0, score: 0 };
   for (const slope of CANDIDATE_SLOPES) {
-    const alignment = offsets.reduce((sum, { x, y }) => {
-      const error = (y - slope * x) * 3;
-      return error * error < 1 ? sum + 1 - error * error : sum;
-    }, 0);
-    const score = alignment * (1 - Math.abs(slope) * SLOPE_PENALTY);
+    const score = measureAlignment(offsets, slope) * (1 - Math.abs(slope) * SLOPE_PENALTY);
     if (score > best.score) best = { slope, score };
   }
   return best.slope;
+}
+
+/** Each offset adds 1 when it lies on `slope`, falling to 0 at `MAX_ALIGNMENT_ERROR`. */
+function measureAlignment(offsets: Offset[], slope: number): number {
+  let alignment = 0;
+  for (const { x, y } of offsets) {
+    const error = (y - slope * x) / MAX_ALIGNMENT_ERROR;
+    if (error * error < 1) alignment += 1 - error * error;
+  }
+  return alignment;
 }
 
 function getNeighborOffsets(boxes: Box[]): Offset[] {
