@@ -1,3 +1,4 @@
+import { openRowAction } from './support/costToolActions';
 import { expect, test } from './support/fixtures';
 
 test('a fresh install converts at the rates that the real refresh job stored', async ({
@@ -19,7 +20,9 @@ test('the result survives a restart while the server fails', async ({ app, page 
   await app.launchApp();
   await app.pressKeys('100+50');
   await app.waitForRates();
-  await app.openTab('Settings');
+  // The chart's query runs after the keystrokes' writes, on the same database connection.
+  await openRowAction(app, 'MXN', 'Rate and chart');
+  await page.getByRole('img', { name: /USD.*MXN/ }).waitFor();
 
   await app.restartApp({
     controls: { serverConnection: { mode: 'fail' }, clock: { offsetHours: 25 } },

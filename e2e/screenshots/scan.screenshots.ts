@@ -41,6 +41,7 @@ test('results', async ({ app, t, captureScreen }) => {
 
   await scanSample(app, 'dollarTag');
   await app.getControl('textbox', t('scan.result.amount')).fill('0');
+  await app.page.getByText(t('scan.result.invalidAmount')).hover();
   await captureScreen('result-invalid-amount');
 
   await app.pressButton(t('common.retry'));

@@ -23,15 +23,18 @@ export function RateAge({ assetCodes }: { assetCodes: readonly string[] }): Reac
   const { tw } = useTheme();
   const { isRefreshing, requestRefresh } = useManualRefresh();
   const status = useRateStatus(assetCodes);
-  const staleCause = status?.staleCause;
+  const { ageText, staleCause } =
+    status && !isRefreshing ? status : { ageText: t('converter.rates.loading'), staleCause: null };
+  const message = staleCause ? `${t(`converter.rates.stale.${staleCause}`)}\n${ageText}` : ageText;
 
   return (
     <Touchable
+      aria-label={message}
       accessibilityHint={t('converter.rates.refreshHint')}
       style={tw`flex-1 items-start justify-center py-0.75`}
       onPress={requestRefresh}
     >
-      {staleCause && !isRefreshing ? (
+      {staleCause ? (
         <View
           style={tw`max-w-full flex-row items-center gap-2 rounded-field bg-accentBackground px-2.5 py-0.5`}
         >
@@ -43,14 +46,14 @@ export function RateAge({ assetCodes }: { assetCodes: readonly string[] }): Reac
             maxFontSizeMultiplier={1.4}
             style={tw`shrink`}
           >
-            {`${t(`converter.rates.stale.${staleCause}`)}\n${status.ageText}`}
+            {message}
           </Text>
         </View>
       ) : (
         <View style={tw`max-w-full flex-row items-center gap-1.5`}>
           <Icon name="time-outline" size={16} color="onBrand" />
           <Text variant="label" color="onBrand" maxFontSizeMultiplier={1.4} style={tw`shrink`}>
-            {status && !isRefreshing ? status.ageText : t('converter.rates.loading')}
+            {message}
           </Text>
         </View>
       )}
