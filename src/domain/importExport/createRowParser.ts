@@ -28,6 +28,8 @@ export function createRowParser(
   const parseQuantity = createAmountParser(table, 'quantity', getQuantityError);
   const parseUnitPrice = createAmountParser(table, 'unitPrice', getPriceError);
   const parseFee = createAmountParser(table, 'fee', getPriceError);
+  // Unlike quantities and prices, fees repeat.
+  const getFeeParser = memoizeByText((code) => memoizeByText((cell) => parseFee(cell, code)));
   const parseDate = createDateParser(() => getColumnCells(table, 'date'), currentDate);
   const parseName = memoizeByText((cell) => {
     const name = normalizePortfolioName(decodeText(removeNullCharacters(cell)));
@@ -64,7 +66,7 @@ export function createRowParser(
     if (noteError) return { field: 'note', cause: noteError };
 
     const feeCell = row[indexes.fee]?.trim();
-    const fee = feeCell && !isDash(feeCell) ? parseFee(feeCell, priceCurrency) : undefined;
+    const fee = feeCell && !isDash(feeCell) ? getFeeParser(priceCurrency)(feeCell) : undefined;
     if (typeof fee === 'string') return { field: 'fee', cause: fee };
 
     const feeCurrencyCell = fee && !fee.isZero() && row[indexes.feeCurrency]?.trim();

@@ -17,6 +17,8 @@ export type NumberParser = (cell: string, assetCode: string) => Decimal | CellCa
 
 /** The only form that is a different number with each decimal separator. */
 export const AMBIGUOUS_DIGITS_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+/** A cell that requires a decimal separator has that separator, or the other one twice. */
+const SEPARATOR_EVIDENCE_PATTERNS = { '.': /\.|,[^,;]*,/, ',': /,|\.[^.;]*\./ };
 
 function isAmbiguous(digits: string, column: NumberColumn): boolean {
   const separator = digits[digits.length - 4];
@@ -34,10 +36,6 @@ function requiresSeparator(
   separator: DecimalSeparator,
   column: NumberColumn,
 ): boolean {
-  const groupSeparator = separator === '.' ? ',' : '.';
-  const hasSeveralGroups = cell.indexOf(groupSeparator) !== cell.lastIndexOf(groupSeparator);
-  if (!cell.includes(separator) && !hasSeveralGroups) return false;
-
   const digits = splitNumberCell(cell)?.digits ?? '';
   return (
     /[.,]\d/.test(digits) &&
@@ -50,8 +48,17 @@ function requiresSeparator(
 /** Returns the decimal separator on which the unambiguous cells of `column` agree, or null. */
 function findColumnSeparator(column: NumberColumn): DecimalSeparator | null {
   const cells = column.getCells();
-  const usesDot = cells.some((cell) => requiresSeparator(cell, '.', column));
-  const usesComma = cells.some((cell) => requiresSeparator(cell, ',', column));
+  const columnText = cells.join(';');
+
+  function usesSeparator(separator: DecimalSeparator): boolean {
+    const pattern = SEPARATOR_EVIDENCE_PATTERNS[separator];
+    // One search of the whole column is faster than one per cell, and usually excludes a separator.
+    if (!pattern.test(columnText)) return false;
+    return cells.some((cell) => pattern.test(cell) && requiresSeparator(cell, separator, column));
+  }
+
+  const usesDot = usesSeparator('.');
+  const usesComma = usesSeparator(',');
   if (usesDot === usesComma) return null;
   return usesDot ? '.' : ',';
 }
