@@ -1,5 +1,6 @@
 """Sends generated requests, valid and invalid, and checks each reply against openapi.json."""
 
+import gc
 import socket
 from datetime import timedelta
 from itertools import count
@@ -82,6 +83,18 @@ async def store_sample_data(context):
     await store_rates(context.session_factory, MXN="17.9", EUR="0.9", BTC="0.00001")
     await store_closes(context.session_factory, "BTC", {"2027-01-07": "100000"})
     await store_closes(context.session_factory, "MXN", {"2027-01-07": "0.05"})
+
+
+@pytest.fixture(scope="module", autouse=True)
+def freeze_earlier_objects():
+    """Keeps the collector from finalizing the broker connections of earlier tests.
+
+    Their finalizer logs a traceback. On Python 3.11 that raises SystemError if it interrupts
+    `ast.parse`, which Hypothesis calls while it generates requests.
+    """
+    gc.freeze()
+    yield
+    gc.unfreeze()
 
 
 @pytest.fixture(scope="module")
