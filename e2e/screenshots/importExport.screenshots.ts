@@ -73,7 +73,7 @@ test('notices and failures', async ({ app, page, t, captureScreen }) => {
   await app.pressButton(t('common.back'));
   await app.setControls({ fileTransfer: { isFailing: true } });
   await app.pressButton(t('importExport.export.action', { format: 'JSON' }));
-  await page.getByText(t('importExport.export.failed')).waitFor();
+  await page.getByText(t('importExport.export.failed')).scrollIntoViewIfNeeded();
   await captureScreen('07-export-failed');
   await page.getByRole('button', { name: t('importExport.export.scope') }).click();
   await captureScreen('08-export-scope');

@@ -27,7 +27,7 @@ function ToastContent({ type, text1, isVisible }: ToastConfigParams<unknown>): R
       aria-hidden={!isVisible}
       // A toast covers the header's buttons, which must stay usable.
       pointerEvents="none"
-      style={tw`mx-4 max-w-content flex-row items-center gap-2 rounded-card border border-controlOutline bg-surfaceInverse px-4 py-3`}
+      style={tw`min-h-12 w-[95%] max-w-content flex-row items-center gap-2 rounded-card border border-controlOutline bg-surfaceInverse px-4 py-3`}
     >
       <Icon name={ICON_BY_TYPE[type as ToastType]} size={22} color="onSurfaceInverse" />
       <Text variant="label" color="onSurfaceInverse" style={tw`shrink`}>

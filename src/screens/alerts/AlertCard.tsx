@@ -11,6 +11,7 @@ import type { Alert } from '../../domain/alerts/alert';
 import { getAlertStatus } from '../../domain/alerts/alertStatus';
 import { useTier } from '../../providers/selectors';
 import { useTheme } from '../../providers/theme';
+import { useIsLargeText } from '../../providers/useIsLargeText';
 import { AlertStatusRow } from './AlertStatusRow';
 import { useAlertActions } from './useAlertActions';
 import { formatPair, useRuleText } from './useRuleText';
@@ -24,6 +25,7 @@ export const AlertCard = memo(function AlertCard({ alert, onOpenMenu }: AlertCar
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { editAlert, toggleAlert } = useAlertActions();
+  const isLargeText = useIsLargeText();
   const { rule } = alert;
   const summary = useRuleText().summarizeRule(rule);
   const label = `${formatPair(rule)}, ${summary}`;
@@ -39,15 +41,18 @@ export const AlertCard = memo(function AlertCard({ alert, onOpenMenu }: AlertCar
           onPress={() => (isLocked ? onOpenMenu(alert) : editAlert(alert))}
           onLongPress={() => onOpenMenu(alert)}
         >
-          <View style={tw`flex-row items-center`}>
-            <AssetIcon code={rule.base} size={32} />
-            <View style={tw`-ml-3 rounded-full bg-card p-0.5`}>
-              <AssetIcon code={rule.quote} size={32} />
+          {!isLargeText && (
+            <View style={tw`flex-row items-center`}>
+              <AssetIcon code={rule.base} size={32} />
+              <View style={tw`-ml-3 rounded-full bg-card p-0.5`}>
+                <AssetIcon code={rule.quote} size={32} />
+              </View>
             </View>
-          </View>
+          )}
           <View style={tw`flex-1`}>
             <Text variant="bodyStrong">{formatPair(rule)}</Text>
-            <Text variant="detail" color="textSecondary">
+            {/* The limit keeps a target with 15 decimals on one line. */}
+            <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.6}>
               {summary}
             </Text>
           </View>

@@ -31,12 +31,12 @@ export function RateAge({ assetCodes }: { assetCodes: readonly string[] }): Reac
     <Touchable
       aria-label={message}
       accessibilityHint={t('converter.rates.refreshHint')}
-      style={tw`flex-1 items-start justify-center py-0.75`}
+      style={tw`flex-1 items-start justify-center py-0.5`}
       onPress={requestRefresh}
     >
       {staleCause ? (
         <View
-          style={tw`max-w-full flex-row items-center gap-2 rounded-field bg-accentBackground px-2.5 py-0.5`}
+          style={tw`max-w-full flex-row items-center gap-2 rounded-field bg-accentBackground px-2.5 py-1`}
         >
           <Icon name={ICON_BY_STALE_CAUSE[staleCause]} size={18} color="accent" />
           <Text

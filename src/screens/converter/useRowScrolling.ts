@@ -15,6 +15,7 @@ export function useRowScrolling(rowCount: number): RowScrolling {
     scrollViewProps: {
       ref: scrollView,
       scrollEventThrottle: 100,
+      persistentScrollbar: true,
       onScroll({ nativeEvent }) {
         metrics.current.offset = nativeEvent.contentOffset.y;
       },
@@ -26,6 +27,7 @@ export function useRowScrolling(rowCount: number): RowScrolling {
       onContentSizeChange() {
         if (rowCount > metrics.current.rowCount) scrollView.current?.scrollToEnd();
         metrics.current.rowCount = rowCount;
+        scrollView.current?.flashScrollIndicators();
       },
     },
 

@@ -51,7 +51,7 @@ export function RecordRow({
               {...amount}
               variant="bodyStrong"
               align={isLargeText ? 'left' : 'right'}
-              style={!isLargeText && tw`min-w-[38%] flex-1`}
+              style={!isLargeText && tw`min-w-[50%] flex-1`}
             />
           )}
         </View>

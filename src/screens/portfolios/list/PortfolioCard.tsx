@@ -67,11 +67,16 @@ export function PortfolioCard({
             )}
           </View>
           {assetCount > 0 && (
-            <Sparkline
-              points={sparklinePoints}
-              isLoading={status === 'loading'}
-              style={tw.style('h-15', !isLargeText && 'w-[44%]')}
-            />
+            <View style={!isLargeText && tw`w-[44%]`}>
+              <Sparkline
+                points={sparklinePoints}
+                isLoading={status === 'loading'}
+                style={tw`h-12`}
+              />
+              <Text aria-hidden variant="caption" color="textSecondary" style={tw`text-right`}>
+                {t('charts.ranges.1M.long')}
+              </Text>
+            </View>
           )}
         </View>
       </Touchable>
