@@ -25,6 +25,7 @@ export function PriceFields({ editor }: { editor: PriceEditor }): ReactNode {
         isLabelHidden
         value={editor.amountText}
         error={isInvalid ? t('scan.result.invalidAmount') : undefined}
+        hint={editor.isDollarAssumed ? t('scan.result.dollarAssumed') : undefined}
         prefix={<Icon name="pencil" size={16} color="textSecondary" />}
         enterKeyHint="done"
         containerStyle={tw`flex-1`}

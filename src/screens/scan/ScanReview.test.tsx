@@ -123,3 +123,13 @@ it('names a pair that has no rate', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/no rate from RUB to USD/);
 });
+
+it('says that $ was read as US dollars until the currency is corrected', async () => {
+  await scanSample('mexicanReceipt');
+  expect(screen.getByText('We read $ as US dollars')).toBeOnTheScreen();
+
+  await pressButton('Change USD');
+  await pressControl('radio', /MXN/);
+
+  expect(screen.queryByText('We read $ as US dollars')).toBeNull();
+});

@@ -11,6 +11,8 @@ export interface PriceEditor {
   /** Null while `amountText` is invalid. */
   amount: Decimal | null;
   currencyCode: string;
+  /** True while a `$` without a code stands for USD only by default. */
+  isDollarAssumed: boolean;
   setAmountText(text: string): void;
   /** Applies to every price of the image that was detected in the same currency. */
   correctCurrency(code: string): void;
@@ -32,6 +34,7 @@ export function usePriceEditor(candidate: ScanResult): PriceEditor {
     amountText,
     amount: parsePositiveAmount(amountText),
     currencyCode: correctionByCode[detectedCode] ?? detectedCode,
+    isDollarAssumed: candidate.isBareDollar && detectedCode === 'USD' && !correctionByCode.USD,
     setAmountText: (text) => setEdit({ candidate, text }),
     correctCurrency(code) {
       setCorrectionByCode((corrections) => ({ ...corrections, [detectedCode]: code }));
